@@ -1,0 +1,156 @@
+rules_version = '2';
+
+// Whatever no rule allows is denied. docs/data.md describes each collection.
+service cloud.firestore {
+  match /databases/{database}/documents {
+    // The user document decides, so a token issued before a deletion request can do nothing.
+    function isOwner(userId) {
+      return request.auth != null && request.auth.uid == userId
+        && get(/databases/$(database)/documents/users/$(userId)).data.deletionRequestedAt == null;
+    }
+
+    function isOperator() {
+      return request.auth != null
+        && exists(/databases/$(database)/documents/operators/$(request.auth.uid));
+    }
+
+    function hasExactFields(data, fields) {
+      return data.keys().hasAll(fields) && data.keys().hasOnly(fields);
+    }
+
+    function changesOnly(fields) {
+      return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
+    }
+
+    function isText(value, minLength, maxLength) {
+      return value is string && value.size() >= minLength && value.size() <= maxLength;
+    }
+
+    function isInteger(value, min, max) {
+      return value is int && value >= min && value <= max;
+    }
+
+    function isId(value) {
+      return value is string && value.matches('[A-Za-z0-9][A-Za-z0-9_-]{0,127}');
+    }
+
+    function isIdList(value, maxSize) {
+      return value is list && value.size() <= maxSize
+        && (value.size() == 0 || (value.join(',').split(',') == value
+          && value.join(',').matches('[A-Za-z0-9_-]{1,128}(,[A-Za-z0-9_-]{1,128})*')));
+    }
+
+    function isPhone(value) {
+      return value is string && value.matches('[+][0-9]{7,15}');
+    }
+
+    function isPostalAddress(address) {
+      return hasExactFields(address, ['postalCode', 'line1', 'line2'])
+        && address.postalCode.matches('[0-9]{5}')
+        && isText(address.line1, 1, 120) && isText(address.line2, 0, 120);
+    }
+
+    match /products/{productId} {
+      allow read: if true;
+    }
+
+    match /storefront/{documentId} {
+      allow read: if true;
+    }
+
+    match /scheduleDays/{dayKey} {
+      allow read: if true;
+    }
+
+    match /coupons/{couponId} {
+      allow read: if true;
+    }
+
+    match /cardDiscounts/{cardDiscountId} {
+      allow read: if true;
+    }
+
+    match /instalmentOffers/{offerId} {
+      allow read: if true;
+    }
+
+    match /slots/{slotId} {
+      allow read: if isOperator();
+    }
+
+    match /stock/{stockId} {
+      allow read: if isOperator();
+    }
+
+    match /orders/{orderId} {
+      allow read: if isOwner(resource.data.userId) || isOperator();
+    }
+
+    match /users/{userId} {
+      function isValidProfile(user) {
+        let settings = user.notificationSettings;
+        return isText(user.name, 0, 40) && (user.phone == '' || isPhone(user.phone))
+          && (user.defaultAddressId == null || isId(user.defaultAddressId))
+          && user.biometricEnabled is bool && user.isSurveyOffered is bool
+          && isIdList(user.preferredCategories, 30)
+          && hasExactFields(settings, ['reminders', 'orders', 'answers', 'points'])
+          && settings.values().hasOnly([true, false]);
+      }
+
+      allow get: if isOwner(userId);
+      allow update: if isOwner(userId) && isValidProfile(request.resource.data)
+        && changesOnly(['name', 'phone', 'defaultAddressId', 'biometricEnabled',
+          'isSurveyOffered', 'preferredCategories', 'notificationSettings']);
+
+      match /addresses/{addressId} {
+        function isValidAddress(entry) {
+          return hasExactFields(entry,
+              ['label', 'name', 'phone', 'address', 'deliveryNote', 'createdAt'])
+            && isText(entry.label, 1, 20) && isText(entry.name, 1, 40) && isPhone(entry.phone)
+            && isPostalAddress(entry.address) && isText(entry.deliveryNote, 0, 60)
+            && entry.createdAt is int;
+        }
+
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isValidAddress(request.resource.data);
+      }
+
+      match /recipients/{recipientId} {
+        function isValidRecipient(recipient) {
+          return hasExactFields(recipient, ['name', 'phone', 'address', 'usedAt'])
+            && isText(recipient.name, 1, 40) && isPhone(recipient.phone)
+            && isPostalAddress(recipient.address) && recipient.usedAt is int;
+        }
+
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isValidRecipient(request.resource.data);
+      }
+
+      match /cartItems/{stockId} {
+        function isValidCartItem(item) {
+          return hasExactFields(item, ['productId', 'optionId', 'quantity', 'addedAt'])
+            && isId(item.productId) && (item.optionId == null || isId(item.optionId))
+            && stockId == item.productId + (item.optionId == null ? '' : '.' + item.optionId)
+            && isInteger(item.quantity, 1, 10) && item.addedAt is int;
+        }
+
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isValidCartItem(request.resource.data);
+      }
+
+      match /paymentMethods/{paymentMethodId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /userCoupons/{couponId} {
+        allow read: if isOwner(userId);
+      }
+
+      match /pointsLedger/{entryId} {
+        allow read: if isOwner(userId);
+      }
+    }
+
+    // AREA RULES
+  }
+}
