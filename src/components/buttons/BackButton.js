@@ -1,0 +1,9 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { IconButton } from './IconButton';
+
+export function BackButton() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return <IconButton icon="arrow-back" label={t('back')} onPress={navigation.goBack} />;
+}

@@ -1,0 +1,31 @@
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '@/hooks/useFormat';
+import { spacing } from '@/theme';
+import { Row } from '../layout/Row';
+import { AppText } from '../text/AppText';
+import { ProductImage } from './ProductImage';
+
+/** A product's photo and name. `details` are joined on one line, after the option's label. */
+export function ItemRow({ product, option, details = [], imageSize = 68, trailing, children }) {
+  const { localizeField } = useFormat();
+  const detailText = [option && localizeField(option, 'label'), ...details]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <Row gap={spacing.md}>
+      <ProductImage uri={product.images[0]} size={imageSize} />
+      <View style={styles.text}>
+        <AppText variant="bodyStrong">{localizeField(product, 'name')}</AppText>
+        {detailText !== '' && (
+          <AppText variant="caption" color="textSecondary">
+            {detailText}
+          </AppText>
+        )}
+        {children}
+      </View>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ text: { flex: 1, gap: 2 } });

@@ -1,0 +1,68 @@
+import { useState } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { useTheme } from '@/context/ThemeContext';
+import { useTypography } from '@/hooks/useTextScale';
+import { radius, sizes, spacing } from '@/theme';
+import { AppText } from '../text/AppText';
+
+export function TextField({ label, hint, errorText, onBlur, ...inputProps }) {
+  const { colors } = useTheme();
+  const { style, maxFontSizeMultiplier } = useTypography('body');
+  const [isFocused, setIsFocused] = useState(false);
+  const idleBorderColor = isFocused ? colors.primary : colors.controlBorder;
+
+  function handleBlur() {
+    setIsFocused(false);
+    onBlur?.();
+  }
+
+  return (
+    <View style={styles.field}>
+      <AppText variant="captionStrong" color="textSecondary">
+        {label}
+      </AppText>
+      <TextInput
+        aria-label={label}
+        accessibilityHint={errorText ?? hint}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        placeholderTextColor={colors.textSecondary}
+        onFocus={() => setIsFocused(true)}
+        onBlur={handleBlur}
+        style={[
+          styles.input,
+          inputProps.multiline && styles.multiline,
+          {
+            fontFamily: style.fontFamily,
+            fontSize: style.fontSize,
+            color: colors.text,
+            backgroundColor: colors.card,
+            borderColor: errorText ? colors.error : idleBorderColor,
+          },
+        ]}
+        {...inputProps}
+      />
+      {Boolean(errorText) && (
+        <AppText role="alert" variant="caption" color="error">
+          {errorText}
+        </AppText>
+      )}
+      {Boolean(hint) && (
+        <AppText variant="caption" color="textSecondary">
+          {hint}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  input: {
+    minHeight: sizes.mainButton,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radius.button,
+    borderWidth: 1,
+  },
+  multiline: { minHeight: 120, textAlignVertical: 'top' },
+});

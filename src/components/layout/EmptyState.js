@@ -1,0 +1,34 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '@/theme';
+import { Button } from '../buttons/Button';
+import { IconTile } from '../cards/IconTile';
+import { AppText } from '../text/AppText';
+
+/** `action` is `{ label, onPress }`: the next step. */
+export function EmptyState({ icon, tone, title, message, action }) {
+  return (
+    <View style={styles.state}>
+      <IconTile icon={icon} tone={tone} size={80} isRound />
+      <AppText variant="section" align="center" style={styles.spaced}>
+        {title}
+      </AppText>
+      {Boolean(message) && (
+        <AppText color="textSecondary" align="center">
+          {message}
+        </AppText>
+      )}
+      {action && <Button variant="tinted" style={styles.spaced} {...action} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  state: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+    padding: spacing.xl,
+  },
+  spaced: { marginTop: spacing.sm },
+});

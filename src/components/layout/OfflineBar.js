@@ -1,0 +1,55 @@
+import { formatClockTime } from '@showcart/domain';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useClock } from '@/context/ClockContext';
+import { useTheme } from '@/context/ThemeContext';
+import { useScheduleDay } from '@/hooks/useCatalogue';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { useTodayKey } from '@/hooks/useTime';
+import { spacing } from '@/theme';
+import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
+import { Row } from './Row';
+
+function LastUpdateTime() {
+  const { t } = useTranslation();
+  const { formatRelativeDay } = useFormat();
+  const clock = useClock();
+  const todayKey = useTodayKey();
+  const { dataUpdatedAt } = useScheduleDay(todayKey);
+  if (!dataUpdatedAt) return null;
+  const updatedAt = clock.toServerTime(dataUpdatedAt);
+  return (
+    <AppText variant="caption" color="warning">
+      {t('offline.updatedAt', {
+        day: formatRelativeDay(updatedAt, todayKey),
+        time: formatClockTime(updatedAt),
+      })}
+    </AppText>
+  );
+}
+
+export function OfflineBar() {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (useIsOnline()) return null;
+  return (
+    <Row
+      role="status"
+      aria-live="polite"
+      isWrapping
+      style={[styles.bar, { backgroundColor: colors.warningTint }]}
+    >
+      <Icon name="cloud-offline" size={16} color="warning" />
+      <AppText variant="captionStrong" color="warning">
+        {t('offline.label')}
+      </AppText>
+      <LastUpdateTime />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { justifyContent: 'center', paddingHorizontal: spacing.gutter, paddingVertical: spacing.sm },
+});

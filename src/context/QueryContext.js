@@ -1,0 +1,58 @@
+// Server state: the query cache, its stored copy, and the online and focus signals that it needs.
+import { focusManager, onlineManager, useIsRestoring } from '@tanstack/react-query';
+import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
+import { createContext, useContext, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+import { createQueryCache } from '@/services/queryCache';
+import { persistOptions } from '@/services/queryPersistence';
+import { useAdapters } from './AdaptersContext';
+
+const QueryContext = createContext(null);
+
+/** The app is online while the device has a network and Firestore's listeners are connected. */
+function watchOnlineState({ backend, network }, setOnline) {
+  let hasNetwork = true;
+  let isListenerConnected = true;
+  const unwatchNetwork = network.watchConnection((isConnected) => {
+    if (isConnected && !hasNetwork) backend.restartConnection();
+    hasNetwork = isConnected;
+    setOnline(hasNetwork && isListenerConnected);
+  });
+  const unwatchBackend = backend.watchConnection((isConnected) => {
+    isListenerConnected = isConnected;
+    setOnline(hasNetwork && isListenerConnected);
+  });
+  return () => {
+    unwatchNetwork();
+    unwatchBackend();
+  };
+}
+
+function RestoreGate({ children }) {
+  return useIsRestoring() ? null : children;
+}
+
+export function QueryProvider({ children }) {
+  const adapters = useAdapters();
+  const [queryCache] = useState(() => createQueryCache(adapters.backend));
+
+  useEffect(() => {
+    onlineManager.setEventListener((setOnline) => watchOnlineState(adapters, setOnline));
+    const subscription = AppState.addEventListener('change', (state) =>
+      focusManager.setFocused(state === 'active'),
+    );
+    return () => subscription.remove();
+  }, [adapters]);
+
+  return (
+    <PersistQueryClientProvider client={queryCache.queryClient} persistOptions={persistOptions}>
+      <QueryContext value={queryCache}>
+        <RestoreGate>{children}</RestoreGate>
+      </QueryContext>
+    </PersistQueryClientProvider>
+  );
+}
+
+export function useQueryCache() {
+  return useContext(QueryContext);
+}

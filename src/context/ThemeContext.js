@@ -1,0 +1,51 @@
+// Display settings (theme, language, text size) and the theme that follows from them.
+import { LANGUAGES } from '@showcart/domain';
+import { useLocales } from 'expo-localization';
+import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
+import { useColorScheme } from 'react-native';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { i18n } from '@/locales';
+import { darkColors, lightColors, TEXT_SCALES } from '@/theme';
+
+const DEFAULT_SETTINGS = { themeMode: 'system', language: 'system', textSize: 'normal' };
+
+const ThemeContext = createContext(null);
+
+function findDeviceLanguage(locales) {
+  return (
+    locales.map((locale) => locale.languageCode).find((code) => LANGUAGES.includes(code)) ?? 'en'
+  );
+}
+
+export function ThemeProvider({ children }) {
+  const {
+    value: settings,
+    setValue,
+    isLoaded,
+  } = useStoredValue('displaySettings', DEFAULT_SETTINGS);
+  const deviceScheme = useColorScheme();
+  const deviceLanguage = findDeviceLanguage(useLocales());
+  const language = settings.language === 'system' ? deviceLanguage : settings.language;
+  const isDark = (settings.themeMode === 'system' ? deviceScheme : settings.themeMode) === 'dark';
+
+  useLayoutEffect(() => {
+    i18n.changeLanguage(language);
+  }, [language]);
+
+  const theme = useMemo(
+    () => ({
+      isDark,
+      colors: isDark ? darkColors : lightColors,
+      textScale: TEXT_SCALES[settings.textSize],
+      settings,
+      updateSettings: (changes) => setValue({ ...settings, ...changes }),
+    }),
+    [isDark, settings, setValue],
+  );
+
+  return isLoaded ? <ThemeContext value={theme}>{children}</ThemeContext> : null;
+}
+
+export function useTheme() {
+  return useContext(ThemeContext);
+}

@@ -1,0 +1,16 @@
+export { default as account } from './account.json';
+export { default as auth } from './auth.json';
+export { default as cart } from './cart.json';
+export { default as checkout } from './checkout.json';
+export { default as common } from './common.json';
+export { default as coupons } from './coupons.json';
+export { default as errors } from './errors.json';
+export { default as feedback } from './feedback.json';
+export { default as home } from './home.json';
+export { default as orders } from './orders.json';
+export { default as payment } from './payment.json';
+export { default as product } from './product.json';
+export { default as recommendations } from './recommendations.json';
+export { default as schedule } from './schedule.json';
+export { default as shop } from './shop.json';
+export { default as validation } from './validation.json';

@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function ProductReviews() {
+  return null;
+}

@@ -1,0 +1,31 @@
+// Design tokens that are the same in light and dark.
+export * from './colors';
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, gutter: 16 };
+export const radius = { chip: 8, button: 14, card: 20, sheet: 24, round: 999 };
+export const sizes = { touchTarget: 44, mainButton: 52 };
+
+export const fonts = {
+  regular: 'Pretendard-Regular',
+  semiBold: 'Pretendard-SemiBold',
+  bold: 'Pretendard-Bold',
+};
+
+export const typography = {
+  badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
+  bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 22 },
+  button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
+  section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
+  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 29 },
+  amount: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 35 },
+  amountLarge: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
+};
+
+/** The app's own text size setting, applied on top of the device's. */
+export const TEXT_SCALES = { normal: 1, large: 1.2, largest: 1.4 };
+
+/** The limit on the two scales combined. */
+export const MAX_TEXT_SCALE = 2;
