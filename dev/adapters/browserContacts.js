@@ -1,0 +1,4 @@
+// SCAFFOLD
+export function browserContacts() {
+  return null;
+}

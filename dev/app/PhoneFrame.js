@@ -1,0 +1,32 @@
+// Shows the app at a phone's size in a wide browser window.
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+const PHONE_WIDTH = 390;
+const PHONE_HEIGHT = 844;
+const PHONE_RADIUS = 28;
+const MIN_FRAMED_WINDOW_WIDTH = 600;
+
+// Korean wraps between words, as it does on a phone.
+const TEXT_CSS = 'body { word-break: keep-all; }';
+
+// A modal mounts beside #root with fixed positioning. A transform confines it to the frame.
+const FRAMED_MODAL_CSS = `body > div:not(#root):has([aria-modal]) {
+  position: fixed; top: 50%; left: 50%; transform: translate(-50%, -50%); overflow: hidden;
+  width: ${PHONE_WIDTH}px; height: min(${PHONE_HEIGHT}px, 100%); border-radius: ${PHONE_RADIUS}px;
+}`;
+
+export function PhoneFrame({ children }) {
+  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
+  return (
+    <View style={[styles.fill, isFramed && styles.window]}>
+      <style>{TEXT_CSS + (isFramed ? FRAMED_MODAL_CSS : '')}</style>
+      <View style={[styles.fill, isFramed && styles.phone]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, overflow: 'hidden' },
+  window: { alignItems: 'center', justifyContent: 'center', backgroundColor: '#D9D7E2' },
+  phone: { width: PHONE_WIDTH, maxHeight: PHONE_HEIGHT, borderRadius: PHONE_RADIUS },
+});

@@ -1,0 +1,5 @@
+// SCAFFOLD
+import express from 'express';
+export function createMediaRouter() {
+  return express.Router();
+}

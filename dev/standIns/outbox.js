@@ -1,0 +1,5 @@
+// SCAFFOLD
+import express from 'express';
+export async function startOutbox() {
+  return { router: express.Router() };
+}

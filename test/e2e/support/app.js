@@ -1,0 +1,38 @@
+// Opens and drives the phone app in a browser page.
+import { getAddresses } from '../../../dev/stack/environment.js';
+
+/** Signs `user` in without the code screens. */
+export async function signInAs(page, server, user) {
+  const customToken = await server.auth.createCustomToken(user.id);
+  await page.evaluate(
+    (token) => window.showcartDev.adapters.authService.signInWithToken(token).then(() => null),
+    customToken,
+  );
+}
+
+/** Opens the app at deep link `path`, past the first-run notice, signed in if `user` is given. */
+export async function openApp(page, { server, user, path = '' } = {}) {
+  await page.addInitScript(() => {
+    if (window === window.top) localStorage.setItem('showcart:v1:hasSeenPermissionsNotice', 'true');
+  });
+  await page.goto(`${getAddresses().urls.app}/${path}`);
+  if (user) await signInAs(page, server, user);
+}
+
+/** `changes` are fields of dev/adapters/deviceSettings.js. */
+export function updateDeviceSettings(page, changes) {
+  return page.evaluate((settings) => window.showcartDev.updateDeviceSettings(settings), changes);
+}
+
+export function getButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true });
+}
+
+/** Screens lower in the stack stay in the document, hidden. */
+export function getVisibleText(scope, text) {
+  return scope.getByText(text, { exact: true }).filter({ visible: true });
+}
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name, exact: true }).click();
+}

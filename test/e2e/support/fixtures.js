@@ -1,0 +1,22 @@
+// Playwright's `test`, with a `server` fixture: a server context on a cleared database.
+import { test as baseTest, expect } from '@playwright/test';
+import { createCategories } from '../../../dev/fixtures/catalogue.js';
+import { createDevContext } from '../../../dev/stack/devContext.js';
+import { clearEmulators } from '../../../dev/stack/emulators.js';
+
+export { expect };
+
+export const test = baseTest.extend({
+  server: [
+    async ({ context }, provideFixture) => {
+      const uncaughtErrors = [];
+      context.on('weberror', (webError) => uncaughtErrors.push(webError.error().stack));
+      await clearEmulators();
+      const server = createDevContext();
+      await createCategories(server);
+      await provideFixture(server);
+      expect(uncaughtErrors).toEqual([]);
+    },
+    { auto: true },
+  ],
+});

@@ -1,0 +1,34 @@
+// Mocks for the native modules that jest-expo does not cover.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { configure } from '@testing-library/react-native';
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('expo-video', () => ({
+  VideoView: require('react-native').View,
+  useVideoPlayer: () => ({
+    status: 'readyToPlay',
+    muted: true,
+    addListener: () => ({ remove() {} }),
+  }),
+}));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `showcart://${path.replace(/^\//, '')}`,
+}));
+jest.mock('expo-crypto', () => ({
+  getRandomBytes: (length) => Uint8Array.from(require('node:crypto').randomBytes(length)),
+}));
+
+configure({ asyncUtilTimeout: 5000 });
+
+beforeEach(() => AsyncStorage.clear());
