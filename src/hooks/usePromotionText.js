@@ -1,0 +1,41 @@
+// The wording of coupons and card benefits, in the current language.
+import { MIN_INSTALMENT_AMOUNT } from '@showcart/domain';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from './useFormat';
+
+export function usePromotionText() {
+  const { t } = useTranslation('coupons');
+  const { formatWon, formatLastValidDay } = useFormat();
+
+  function formatConditions({ minSpend, maxAmount, validTo }) {
+    return [
+      minSpend > 0 ? t('terms.minSpend', { amount: formatWon(minSpend) }) : t('terms.noMinSpend'),
+      maxAmount && t('terms.maxAmount', { amount: formatWon(maxAmount) }),
+      t('terms.validTo', { day: formatLastValidDay(validTo) }),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+
+  function formatCouponValue({ type, value, maxDiscount }) {
+    if (type === 'rate') return t('terms.rateOff', { rate: value });
+    return t('terms.amountOff', { amount: formatWon(Math.min(value, maxDiscount ?? value)) });
+  }
+
+  function formatCouponConditions({ type, minSpend, maxDiscount, validTo }) {
+    return formatConditions({ minSpend, maxAmount: type === 'rate' ? maxDiscount : null, validTo });
+  }
+
+  function formatInstalmentOffer({ months }) {
+    return t('terms.instalments', { months: months.join(t('terms.monthSeparator')) });
+  }
+
+  return {
+    formatCouponValue,
+    formatCouponConditions,
+    formatCardDiscountConditions: formatConditions,
+    formatInstalmentOffer,
+    formatInstalmentConditions: ({ validTo }) =>
+      formatConditions({ minSpend: MIN_INSTALMENT_AMOUNT, validTo }),
+  };
+}
