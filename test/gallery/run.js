@@ -1,0 +1,87 @@
+// Screenshots every scene on the demo shop, and fails on any finding of inspectPage.js.
+//
+//   npm run gallery -- --out DIR [--only AREA_OR_SCENE_PREFIX,...] [--variants light-en,...]
+//
+// Each file in scenes/ exports `scenes`, an array of:
+//   name      the file name's stem
+//   client    "app" (default) or "backoffice"
+//   user      a key of TEST_LOGINS, or `({ server, shop }) => user`; omitted for a guest
+//   path      the deep link, or `({ server, shop, user }) => path`
+//   open      optional `({ page, server, shop, user, path })`, in place of openApp
+//   prepare   optional `({ page, server, shop, user })`: reaches the state, in English
+//   expectedConsoleError   optional pattern, for a scene that provokes an error
+// A scene is opened once for each text size. Theme, language and width then change in place.
+import { mkdirSync, readdirSync } from 'node:fs';
+import { parseArgs } from 'node:util';
+import { chromium } from '@playwright/test';
+import { groupBy } from 'es-toolkit';
+import { PROJECT_ID } from '../../dev/addresses.js';
+import { seedDemoShop } from '../../dev/shop/seedDemoShop.js';
+import { createDevContext } from '../../dev/stack/devContext.js';
+import { clearEmulators } from '../../dev/stack/emulators.js';
+import { getLaunchOptions } from '../e2e/support/browser.js';
+import { listMissingIndexes } from '../support/indexes.js';
+import { captureScene } from './captureScene.js';
+import { VARIANTS } from './variants.js';
+
+const SCENES_URL = new URL('./scenes/', import.meta.url);
+
+async function loadScenes(prefixes) {
+  const scenes = [];
+  for (const fileName of readdirSync(SCENES_URL)) {
+    const area = fileName.replace('.js', '');
+    if (!prefixes.some((prefix) => area.startsWith(prefix) || prefix.startsWith(area))) continue;
+    const { scenes: areaScenes } = await import(new URL(fileName, SCENES_URL));
+    scenes.push(
+      ...areaScenes.map((scene) => ({ client: 'app', ...scene, name: `${area}-${scene.name}` })),
+    );
+  }
+  return scenes.filter((scene) => prefixes.some((prefix) => scene.name.startsWith(prefix)));
+}
+
+const { values: options } = parseArgs({
+  options: {
+    out: { type: 'string', default: '.cache/gallery' },
+    only: { type: 'string', default: '' },
+    variants: { type: 'string', default: VARIANTS.map((variant) => variant.name).join() },
+  },
+});
+const selectedVariants = VARIANTS.filter(({ name }) => options.variants.split(',').includes(name));
+const scenes = await loadScenes(options.only.split(','));
+mkdirSync(options.out, { recursive: true });
+
+await clearEmulators();
+const server = createDevContext();
+const shop = await seedDemoShop(server);
+const browser = await chromium.launch(getLaunchOptions());
+
+let findingCount = 0;
+function reportFindings(subject, findings) {
+  findingCount += findings.length;
+  console.log(
+    [`${findings.length === 0 ? 'ok  ' : 'FAIL'} ${subject}`, ...findings].join('\n       '),
+  );
+}
+
+for (const scene of scenes) {
+  const sceneVariants = selectedVariants.filter(({ clients }) => clients.includes(scene.client));
+  const findings = [];
+  for (const variants of Object.values(groupBy(sceneVariants, (variant) => variant.textSize))) {
+    findings.push(
+      ...(await captureScene({
+        browser,
+        server,
+        shop,
+        scene,
+        variants,
+        outputDirectory: options.out,
+      })),
+    );
+  }
+  reportFindings(scene.name, [...new Set(findings)]);
+}
+reportFindings('composite indexes', await listMissingIndexes(PROJECT_ID));
+
+await browser.close();
+console.log(`${scenes.length} scenes in ${options.out}, ${findingCount} findings`);
+process.exit(findingCount === 0 ? 0 : 1);
