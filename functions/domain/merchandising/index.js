@@ -1,1 +1,2 @@
-export {}; // SCAFFOLD
+export * from './carriers.js';
+export * from './slotSales.js';
