@@ -1,1 +1,25 @@
-export const callables = {}; // SCAFFOLD
+// One role-checked callable for every operator action, so that a single instance stays warm.
+import { mixed, object, string } from 'yup';
+import { validateInput } from '../core/invokeCallable.js';
+import { operatorActions } from './actions.js';
+import { recordActivity } from './activity.js';
+
+async function runOperatorAction(context, caller, { action, input }) {
+  const { schema, handle } = operatorActions[action];
+  const { activity, ...result } =
+    (await handle(context, caller, validateInput(schema, input))) ?? {};
+  if (activity !== null) await recordActivity(context, caller.operator, action, activity);
+  return result;
+}
+
+export const callables = {
+  runOperatorAction: {
+    access: 'operator',
+    schema: object({
+      action: string().oneOf(Object.keys(operatorActions)).required(),
+      input: mixed().nullable(),
+    }),
+    options: { timeoutSeconds: 120 },
+    handle: runOperatorAction,
+  },
+};

@@ -1,0 +1,12 @@
+// The phone app's platform-free modules. They must not import React Native or use the "@/" alias.
+export { useForm } from '../../src/hooks/useForm.js';
+export { useFormat } from '../../src/hooks/useFormat.js';
+export { createBackend } from '../../src/services/backend.js';
+export {
+  CATEGORIES_SOURCE,
+  getProductSource,
+  getScheduleDaySource,
+} from '../../src/services/catalogue.js';
+export { createQueryCache } from '../../src/services/queryCache.js';
+export { fetchServerStatus } from '../../src/services/serverStatus.js';
+export { darkColors, lightColors, shadows } from '../../src/theme/colors.js';

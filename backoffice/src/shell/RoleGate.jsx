@@ -1,0 +1,45 @@
+// Shows the pages only while `operators/{uid}` exists. The rules and the server enforce the same.
+import { Button } from '@mantine/core';
+import { useEffect, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useServices } from '../hooks/useServices.js';
+import { useLiveQuery } from '../hooks/useSourceQuery.js';
+import { CrashPage } from './CrashPage.jsx';
+import { EntryCard } from './EntryCard.jsx';
+import { Layout } from './Layout.jsx';
+import { LoadingPage } from './LoadingPage.jsx';
+import { SignInPage } from './SignInPage.jsx';
+
+/** Returns the user's id, null for a guest, or undefined while the session is being restored. */
+function useUserId() {
+  const { authService, queryClient } = useServices();
+  const [userId, setUserId] = useState();
+  useEffect(
+    () =>
+      authService.watchUserId((nextUserId) => {
+        queryClient.clear();
+        setUserId(nextUserId);
+      }),
+    [authService, queryClient],
+  );
+  return userId;
+}
+
+export function RoleGate() {
+  const { t } = useTranslation('shell');
+  const { authService } = useServices();
+  const userId = useUserId();
+  const { data: operator, error } = useLiveQuery(
+    userId ? { document: `operators/${userId}` } : null,
+  );
+
+  if (userId === null) return <SignInPage />;
+  if (error) return <CrashPage />;
+  if (operator === undefined) return <LoadingPage />;
+  if (operator) return <Layout operator={operator} />;
+  return (
+    <EntryCard title={t('noRole.title')} message={t('noRole.message')}>
+      <Button onClick={authService.signOut}>{t('signOut')}</Button>
+    </EntryCard>
+  );
+}
