@@ -1,1 +1,3 @@
-export {}; // SCAFFOLD
+export * from './media.js';
+export * from './reviews.js';
+export * from './schemas.js';
