@@ -42,3 +42,6 @@ export * from './text/AppText';
 export * from './text/Countdown';
 export * from './text/Icon';
 export * from './text/Price';
+export * from './inputs/DigitBoxes';
+export * from './cards/SavedEntryCard';
+export * from './sheets/OptionSheet';

@@ -8,16 +8,17 @@ import { useFormat } from './useFormat';
 
 /**
  * `run` never rejects: a failure becomes `error` (a ShopError) and a toast. Pass
- * `isErrorInline: true` where the screen shows `error` itself. A call during another is ignored.
+ * `isErrorInline: true` where the screen shows `error` itself. A call during another is ignored
+ * unless `isConcurrent` is true.
  */
-export function useAction(performAction, { isErrorInline = false } = {}) {
+export function useAction(performAction, { isErrorInline = false, isConcurrent = false } = {}) {
   const { formatError } = useFormat();
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState(null);
 
   async function run(...args) {
-    if (isRunningRef.current) return;
+    if (isRunningRef.current && !isConcurrent) return;
     isRunningRef.current = true;
     setIsPending(true);
     setError(null);

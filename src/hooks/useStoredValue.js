@@ -7,6 +7,7 @@ function getStoredQueryKey(key) {
   return [isPersonalKey(key) ? 'personal' : 'public', 'stored', key];
 }
 
+/** `setValue` takes a value, or a function of the stored value (null if there is none). */
 export function useStoredValue(key, defaultValue = null) {
   const queryClient = useQueryClient();
   const { data, isPending } = useQuery({
@@ -18,7 +19,9 @@ export function useStoredValue(key, defaultValue = null) {
   });
 
   const setValue = useCallback(
-    (value) => {
+    (update) => {
+      const storedValue = queryClient.getQueryData(getStoredQueryKey(key));
+      const value = typeof update === 'function' ? update(storedValue) : update;
       queryClient.setQueryData(getStoredQueryKey(key), value);
       return writeStoredValue(key, value);
     },

@@ -9,8 +9,7 @@ import { useTranslation } from 'react-i18next';
 import { ToastHost } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
 import { AccountHost } from '@/screens/account/AccountHost';
-import { GuestCartMerger } from '@/screens/cart/GuestCartMerger';
-import { OpenOrderWatcher } from '@/screens/checkout/OpenOrderWatcher';
+import { PurchaseHost } from '@/screens/checkout/PurchaseHost';
 import { ReminderHost } from '@/screens/schedule/ReminderHost';
 import { navigationRef } from './navigationRef';
 import { LINKING_CONFIG, STACK_ROUTES } from './routes';
@@ -65,8 +64,7 @@ export function RootNavigator() {
       {isReady && (
         <>
           <AccountHost />
-          <GuestCartMerger />
-          <OpenOrderWatcher />
+          <PurchaseHost />
           <ReminderHost />
         </>
       )}

@@ -1,5 +1,6 @@
 // Every route of the app, and the deep links that follow from their paths.
 import { accountRoutes } from '@/screens/account/routes';
+import { addressesRoutes } from '@/screens/addresses/routes';
 import { authRoutes } from '@/screens/auth/routes';
 import { checkoutRoutes } from '@/screens/checkout/routes';
 import { couponsRoutes } from '@/screens/coupons/routes';
@@ -27,6 +28,7 @@ export const TAB_ROUTES = [
 /** `{ name, path, component, requiresSignIn?, options? }`. Route parameters are strings. */
 export const STACK_ROUTES = [
   ...accountRoutes,
+  ...addressesRoutes,
   ...authRoutes,
   ...checkoutRoutes,
   ...couponsRoutes,

@@ -23,3 +23,7 @@ export function formatPhone(text) {
 export function normalizeEmail(text) {
   return text.normalize('NFKC').trim().toLowerCase();
 }
+
+export function formatPostalAddress({ postalCode, line1, line2 }) {
+  return `${[line1, line2].filter(Boolean).join(', ')} (${postalCode})`;
+}

@@ -1,1 +1,4 @@
-export {}; // SCAFFOLD
+export * from './cart.js';
+export * from './quote.js';
+export * from './quoteLines.js';
+export * from './schemas.js';

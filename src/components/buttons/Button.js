@@ -10,6 +10,7 @@ const VARIANTS = {
   tinted: { background: 'primaryTint', border: 'primaryTint', content: 'primary' },
   outline: { background: 'transparent', border: 'primary', content: 'primary' },
   plain: { background: 'transparent', border: 'transparent', content: 'primary' },
+  neutral: { background: 'background', border: 'background', content: 'text' },
   danger: { background: 'error', border: 'error', content: 'onPrimary' },
   onGradient: { background: 'onGradient', border: 'onGradient', content: 'brand' },
 };

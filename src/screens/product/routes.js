@@ -1,1 +1,5 @@
-export const productRoutes = []; // SCAFFOLD
+import { ProductScreen } from './ProductScreen';
+
+export const productRoutes = [
+  { name: 'Product', path: 'products/:productId', component: ProductScreen },
+];

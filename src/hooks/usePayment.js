@@ -1,0 +1,55 @@
+// One attempt to pay, from opening the PIN pad to the order's creation.
+import { ErrorCode } from '@showcart/domain';
+import { useState } from 'react';
+import { useAdapters } from '@/context/AdaptersContext';
+import { payOrder } from '@/services/payments';
+import { useAction } from './useAction';
+
+function haveSameAmounts(first, second) {
+  return first.expectedTotal === second.expectedTotal && first.pointsUsed === second.pointsUsed;
+}
+
+/**
+ * `request` and `breakdown` follow the live price, but only an agreed request is ever sent. When
+ * the price moves, here or on the server, `changedBreakdown` is set until `acceptChange` is called.
+ */
+export function usePayment({ request, breakdown }) {
+  const { backend } = useAdapters();
+  // `quoted` is the app's own price at the time of agreement. It differs if the server's was agreed.
+  const [agreement, setAgreement] = useState({ agreed: request, quoted: request });
+  const [orderId, setOrderId] = useState(null);
+
+  const payment = useAction(
+    async (pin) => {
+      const result = await payOrder(backend, { ...agreement.agreed, pin });
+      setOrderId(result.orderId);
+    },
+    { isErrorInline: true },
+  );
+
+  // Creating the order consumes the coupon and points, which moves the live price. That is no change.
+  const isPending = payment.isPending || orderId !== null;
+  const hasQuoteChanged =
+    !isPending &&
+    !haveSameAmounts(request, agreement.agreed) &&
+    !haveSameAmounts(request, agreement.quoted);
+  const serverBreakdown =
+    payment.error?.code === ErrorCode.PRICE_CHANGED ? payment.error.details.breakdown : null;
+  const changedBreakdown = hasQuoteChanged ? breakdown : serverBreakdown;
+
+  function acceptChange() {
+    const { total: expectedTotal, pointsUsed } = changedBreakdown;
+    setAgreement({ agreed: { ...request, expectedTotal, pointsUsed }, quoted: request });
+    payment.clearError();
+  }
+
+  return {
+    agreedTotal: agreement.agreed.expectedTotal,
+    changedBreakdown,
+    acceptChange,
+    submitPin: payment.run,
+    isPending,
+    error: payment.error,
+    orderId,
+  };
+}

@@ -1,4 +1,0 @@
-// SCAFFOLD
-export function GuestCartMerger() {
-  return null;
-}

@@ -1,4 +1,0 @@
-// SCAFFOLD
-export function OpenOrderWatcher() {
-  return null;
-}
