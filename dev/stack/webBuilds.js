@@ -18,7 +18,16 @@ const WEB_BUILDS = {
   backoffice: {
     command: ['vite', 'build', 'dev/backoffice'],
     outputDirectory: 'dev/backoffice/dist',
-    sources: ['backoffice', 'dev/backoffice'],
+    sources: [
+      'backoffice',
+      'dev/backoffice',
+      'src/services',
+      'src/hooks/useForm*.js',
+      'src/theme',
+      'src/locales/*/common.json',
+      'src/locales/*/errors.json',
+      'src/locales/*/validation.json',
+    ],
   },
 };
 

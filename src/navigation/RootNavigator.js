@@ -29,7 +29,8 @@ function renderSignInGate({ children }) {
   return <SignInGate>{children}</SignInGate>;
 }
 
-export function RootNavigator() {
+/** `initialState`, if given, replaces the deep link that opened the app. */
+export function RootNavigator({ initialState }) {
   const { t } = useTranslation();
   const { isDark, colors } = useTheme();
   const theme = useMemo(() => buildNavigationTheme(isDark, colors), [isDark, colors]);
@@ -45,6 +46,7 @@ export function RootNavigator() {
       ref={navigationRef}
       theme={theme}
       linking={linking}
+      initialState={initialState}
       documentTitle={{ formatter: () => t('appName') }}
       onReady={handleReady}
     >

@@ -17,7 +17,15 @@ export function isPersonalKey(key) {
   return key.startsWith('personal:');
 }
 
+export async function listPersonalKeys() {
+  const storageKeys = await AsyncStorage.getAllKeys();
+  return storageKeys
+    .filter((storageKey) => storageKey.startsWith(KEY_PREFIX))
+    .map((storageKey) => storageKey.slice(KEY_PREFIX.length))
+    .filter(isPersonalKey);
+}
+
 export async function removePersonalValues() {
-  const keys = await AsyncStorage.getAllKeys();
-  await AsyncStorage.multiRemove(keys.filter((key) => key.startsWith(`${KEY_PREFIX}personal:`)));
+  const keys = await listPersonalKeys();
+  await AsyncStorage.multiRemove(keys.map((key) => KEY_PREFIX + key));
 }

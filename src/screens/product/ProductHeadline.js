@@ -40,7 +40,7 @@ export function ProductHeadline({ line }) {
         {localizeField(product, 'name')}
       </AppText>
       <Row gap={spacing.xs} isWrapping>
-        {rating && <Icon name="star" size={14} color="warning" />}
+        {rating && <Icon name="star" size={14} color="rating" />}
         {rating && <AppText variant="captionStrong">{rating.average.toFixed(1)} ·</AppText>}
         <AppText variant="caption" color="textSecondary">
           {facts.filter(Boolean).join(' · ')}
