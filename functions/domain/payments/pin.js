@@ -26,3 +26,23 @@ export function getPinState(pinStatus, now) {
   const isLocked = requiresReset || (lockedUntil !== null && !hasLockExpired);
   return { isSet: Boolean(pinStatus), isLocked, lockedUntil, requiresReset, attemptsLeft };
 }
+
+export const CLEARED_PIN_ATTEMPTS = Object.freeze({
+  failedAttempts: 0,
+  lockedUntil: null,
+  lockCount: 0,
+  requiresReset: false,
+});
+
+/** Returns the attempt fields of an unlocked `credential` after one more failed attempt. */
+export function addFailedPinAttempt(credential, now) {
+  const failedAttempts = MAX_PIN_ATTEMPTS - getPinState(credential, now).attemptsLeft + 1;
+  const isLocking = failedAttempts === MAX_PIN_ATTEMPTS;
+  const lockCount = credential.lockCount + (isLocking ? 1 : 0);
+  return {
+    failedAttempts,
+    lockedUntil: isLocking ? now + PIN_LOCK_DURATION_MS : null,
+    lockCount,
+    requiresReset: lockCount >= MAX_CONSECUTIVE_PIN_LOCKS,
+  };
+}
