@@ -1,0 +1,52 @@
+// The shopper's own documents that a Pay request depends on.
+import { isEqual, sortBy, zipObject } from 'es-toolkit';
+import { toDocument } from '../core/documents.js';
+import { assertActiveUser, getUserRef } from '../core/users.js';
+import { getUserCouponRef } from '../coupons/downloadCoupon.js';
+import { ErrorCode, mergeLines, ShopError } from '../domain/index.js';
+import { getOrderRef } from '../orders/orderDocument.js';
+import { getBillingKeysRef, getPaymentMethodsRef, getPinCredentialRef } from './paymentRefs.js';
+
+function toComparableLines(lines) {
+  return sortBy(mergeLines(lines), ['productId', 'optionId']);
+}
+
+function assertSameCart(order, request) {
+  if (!isEqual(toComparableLines(order.items), toComparableLines(request.lines))) {
+    throw new ShopError(ErrorCode.IDEMPOTENCY_CONFLICT, { orderId: order.id });
+  }
+}
+
+function assertCanCreateOrder({ user, card, coupon }, request) {
+  if (user.openOrderId) throw new ShopError(ErrorCode.ORDER_PENDING, { orderId: user.openOrderId });
+  if (!card) throw new ShopError(ErrorCode.NOT_FOUND, { collection: 'paymentMethods' });
+  if (request.couponId && coupon?.state !== 'owned') {
+    throw new ShopError(ErrorCode.COUPON_NOT_APPLICABLE, { reason: 'notOwned' });
+  }
+  if (request.pointsUsed > user.pointsBalance) {
+    throw new ShopError(ErrorCode.POINTS_EXCEEDED, { maxPoints: user.pointsBalance });
+  }
+}
+
+/**
+ * Reads the documents in one round trip through `reader` (a database or transaction), and throws
+ * if they refuse `request`. `existingOrder` is set if the request is a replay.
+ */
+export async function readPayerState(db, reader, request) {
+  const { userId, orderId, paymentMethodId, couponId } = request;
+  const refsByName = {
+    user: getUserRef(db, userId),
+    existingOrder: getOrderRef(db, orderId),
+    card: getPaymentMethodsRef(db, userId).doc(paymentMethodId),
+    billingKey: getBillingKeysRef(db, userId).doc(paymentMethodId),
+    pinCredential: getPinCredentialRef(db, userId),
+    ...(couponId && { coupon: getUserCouponRef(db, userId, couponId) }),
+  };
+  const snapshots = await reader.getAll(...Object.values(refsByName));
+  const documents = zipObject(Object.keys(refsByName), snapshots.map(toDocument));
+
+  assertActiveUser(documents.user);
+  if (documents.existingOrder) assertSameCart(documents.existingOrder, request);
+  else assertCanCreateOrder(documents, request);
+  return { ...documents, snapshots };
+}
