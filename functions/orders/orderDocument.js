@@ -3,7 +3,14 @@ import { createHash } from 'node:crypto';
 import { pick } from 'es-toolkit';
 import { addInboxMessage } from '../account/inbox.js';
 import { readDocument } from '../core/documents.js';
-import { canTransitionOrder, ErrorCode, getDayKey, SECOND_MS, ShopError } from '../domain/index.js';
+import {
+  canTransitionOrder,
+  ErrorCode,
+  getDayKey,
+  SECOND_MS,
+  ShopError,
+  summarizeSlotSale,
+} from '../domain/index.js';
 
 /** How long the sweep leaves an order to the request that is working on it. */
 export const SWEEP_DELAY_MS = 30 * SECOND_MS;
@@ -53,6 +60,7 @@ export function buildPendingOrder(request, { items, breakdown, pricedAt }, card)
     ...pick(request, REQUEST_FIELDS),
     ...pick(breakdown, PRICE_FIELDS),
     items,
+    slotSale: summarizeSlotSale(items),
     card: pick(card, ['issuer', 'cardBrand', 'last4']),
     orderNumber: buildOrderNumber(request.orderId, pricedAt),
     createdAt: pricedAt,
