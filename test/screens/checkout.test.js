@@ -1,0 +1,149 @@
+import { MINUTE_MS, priceOrder, ShopError } from '@showcart/domain';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, within } from '@testing-library/react-native';
+import { NOW, SHOPPER_DOCUMENTS, USER, USER_ID } from './support/documents';
+import { enterPin, pressButton, updateDocument } from './support/purchase';
+import { advanceTime, renderApp } from './support/renderApp';
+
+const PIN = '482913';
+
+async function renderCheckout({ user, refusal = new ShopError('TIMEOUT') } = {}) {
+  const verifyPinAndPay = jest.fn().mockRejectedValue(refusal);
+  const backend = await renderApp({
+    userId: USER_ID,
+    documents: { ...SHOPPER_DOCUMENTS, [`users/${USER_ID}`]: { ...USER, ...user } },
+    callables: { verifyPinAndPay },
+    route: ['Checkout', { lines: 'lamp:1' }],
+  });
+  const listRequests = () => verifyPinAndPay.mock.calls.map(([request]) => request);
+  return { backend, listRequests };
+}
+
+function readKeypadOrder() {
+  return within(screen.getByLabelText('PIN keypad'))
+    .getAllByText(/^\d$/)
+    .map((key) => key.props.children)
+    .join('');
+}
+
+test('the sixth digit sends the total that the Pay button showed', async () => {
+  const { listRequests } = await renderCheckout();
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+
+  expect(listRequests()).toMatchObject([{ pin: PIN, expectedTotal: 35_100 }]);
+});
+
+test('the keypad keeps its layout during an entry', async () => {
+  await renderCheckout();
+  await pressButton('Pay ₩35,100');
+  const initialOrder = readKeypadOrder();
+
+  await enterPin('482');
+  await advanceTime(2000);
+
+  expect(readKeypadOrder()).toBe(initialOrder);
+});
+
+test('the keypad is shuffled anew each time that it opens', async () => {
+  await renderCheckout();
+  await pressButton('Pay ₩35,100');
+  const initialOrder = readKeypadOrder();
+
+  await pressButton('Close');
+  await pressButton('Pay ₩35,100');
+
+  expect(readKeypadOrder()).not.toBe(initialOrder);
+});
+
+test('a slot that ends under the PIN pad clears the digits and asks for the new total', async () => {
+  const { listRequests } = await renderCheckout();
+  await pressButton('Pay ₩35,100');
+  await enterPin('48291');
+
+  await advanceTime(MINUTE_MS);
+  await pressButton('Continue with ₩44,100');
+
+  expect(screen.getByLabelText('0 of 6 digits entered')).toBeOnTheScreen();
+  expect(listRequests()).toEqual([]);
+});
+
+test("after PRICE_CHANGED, the server's total is sent once the shopper accepts it", async () => {
+  const breakdown = priceOrder({
+    lines: [{ productId: 'lamp', unitPrice: 49_000, quantity: 1 }],
+    now: NOW,
+  });
+  const { listRequests } = await renderCheckout({
+    refusal: new ShopError('PRICE_CHANGED', { breakdown }),
+  });
+  await pressButton('Pay ₩35,100');
+  await enterPin(PIN);
+
+  await pressButton('Continue with ₩44,100');
+  await enterPin(PIN);
+
+  expect(listRequests().map((request) => request.expectedTotal)).toEqual([35_100, 44_100]);
+});
+
+test('a retry after a timeout reuses the idempotency key', async () => {
+  const { listRequests } = await renderCheckout();
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+  await enterPin(PIN);
+
+  const [first, second] = listRequests();
+  expect(second.idempotencyKey).toBe(first.idempotencyKey);
+});
+
+test('the PIN never reaches device storage', async () => {
+  await renderCheckout();
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+  await advanceTime(2000);
+
+  const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  expect(JSON.stringify(entries)).not.toContain(PIN);
+});
+
+test('SOLD_OUT from the server says so, and that nothing was charged', async () => {
+  await renderCheckout({ refusal: new ShopError('SOLD_OUT') });
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+
+  expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+  expect(screen.getByText('You have not been charged.')).toBeOnTheScreen();
+});
+
+test('a product that sells out disables Pay', async () => {
+  const { backend } = await renderCheckout();
+
+  await updateDocument(backend, 'products/lamp', { status: 'soldOut' });
+
+  expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Pay ₩35,100' })).toBeDisabled();
+});
+
+test('Pay is enabled again when the PIN lock ends', async () => {
+  await renderCheckout({
+    user: { pinStatus: { failedAttempts: 5, lockedUntil: NOW + 20_000, requiresReset: false } },
+  });
+  expect(await screen.findByRole('button', { name: 'Pay ₩35,100' })).toBeDisabled();
+
+  await advanceTime(20_000);
+
+  expect(screen.getByRole('button', { name: 'Pay ₩35,100' })).toBeEnabled();
+});
+
+test('points that leave 50 won bring an offer to adjust them', async () => {
+  await renderCheckout({ user: { pointsBalance: 35_050 } });
+  await pressButton('Use all');
+  expect(screen.getByRole('button', { name: 'Pay ₩50' })).toBeDisabled();
+
+  await pressButton('Use 35,000 points instead');
+
+  expect(screen.getByRole('button', { name: 'Pay ₩100' })).toBeEnabled();
+});
