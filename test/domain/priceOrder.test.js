@@ -7,10 +7,10 @@ import fc from 'fast-check';
 const CASES = JSON.parse(readFileSync(new URL('../cases/pricing.json', import.meta.url), 'utf8'));
 const PROPERTY_OPTIONS = { seed: 20_280_108, numRuns: 2000 };
 
-for (const { name, input, expected, error } of CASES) {
+for (const { name, input, expected } of CASES) {
   test(`priceOrder: ${name}`, () => {
-    if (error) {
-      assert.throws(() => priceOrder(input), { code: error });
+    if (expected.error) {
+      assert.throws(() => priceOrder(input), { code: expected.error });
       return;
     }
     const breakdown = priceOrder(input);
