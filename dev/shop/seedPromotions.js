@@ -30,6 +30,22 @@ const COUPONS = [
     validDays: 3,
   },
   {
+    id: 'thank-you',
+    title: 'Thank you for watching',
+    koreanTitle: '시청 감사 쿠폰',
+    value: 5000,
+    minSpend: 70_000,
+    validDays: 14,
+  },
+  {
+    id: 'weekend',
+    title: 'Weekend special',
+    koreanTitle: '주말 특가 쿠폰',
+    value: 2000,
+    minSpend: 30_000,
+    validDays: -4,
+  },
+  {
     id: 'first-hundred',
     title: 'First 100 viewers',
     koreanTitle: '선착순 100명 쿠폰',

@@ -6,9 +6,9 @@ import { ErrorNotice } from '../cards/Notice';
 import { QueryState } from './QueryState';
 import { ListSkeleton } from './Skeleton';
 
-function NextPageState({ query }) {
+function NextPageState({ query, skeleton = <ListSkeleton rowCount={1} /> }) {
   const { t } = useTranslation();
-  if (query.isFetchingNextPage) return <ListSkeleton rowCount={1} />;
+  if (query.isFetchingNextPage) return skeleton;
   if (!query.isFetchNextPageError) return null;
   return (
     <ErrorNotice error={query.error} action={{ label: t('retry'), onPress: query.fetchNextPage }} />
@@ -16,7 +16,7 @@ function NextPageState({ query }) {
 }
 
 /** A full-screen list of a query's documents. A paged query loads more near the end. */
-export function PagedList({ query, emptyState, skeleton, ...listProps }) {
+export function PagedList({ query, emptyState, skeleton, nextPageSkeleton, ...listProps }) {
   const bottomInset = useBottomInset();
 
   function loadNextPage() {
@@ -28,12 +28,13 @@ export function PagedList({ query, emptyState, skeleton, ...listProps }) {
     <QueryState query={query} skeleton={skeleton ?? <ListSkeleton style={styles.content} />}>
       {(documents) => (
         <FlatList
+          testID="pagedList"
           data={documents}
           onEndReached={loadNextPage}
           onEndReachedThreshold={0.5}
           keyboardShouldPersistTaps="handled"
           ListEmptyComponent={emptyState}
-          ListFooterComponent={<NextPageState query={query} />}
+          ListFooterComponent={<NextPageState query={query} skeleton={nextPageSkeleton} />}
           contentContainerStyle={[styles.content, { paddingBottom: spacing.xl + bottomInset }]}
           {...listProps}
         />

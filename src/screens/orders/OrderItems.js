@@ -1,0 +1,29 @@
+import { getStockId } from '@showcart/domain';
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AppText, Card, Divider } from '@/components';
+import { useFormat } from '@/hooks/useFormat';
+import { ReviewButton } from '../feedback/ReviewButton';
+import { ProductLink } from '../shop/ProductLink';
+
+export function OrderItems({ order }) {
+  const { t } = useTranslation('orders');
+  const { formatWon } = useFormat();
+  return (
+    <Card>
+      {order.items.map((item, index) => (
+        <Fragment key={getStockId(item.productId, item.optionId)}>
+          {index > 0 && <Divider />}
+          <ProductLink
+            product={item.product}
+            option={item.option}
+            details={[t('quantity', { quantity: item.quantity })]}
+          >
+            <AppText variant="button">{formatWon(item.unitPrice * item.quantity)}</AppText>
+          </ProductLink>
+          {order.status === 'delivered' && <ReviewButton order={order} item={item} />}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}

@@ -1,0 +1,28 @@
+import { formatPhone } from '@showcart/domain';
+import { useTranslation } from 'react-i18next';
+import { Card, ListRow } from '@/components';
+
+export function OrderRecipient({ order }) {
+  const { t } = useTranslation('orders');
+  const { name, phone, address, message } = order.recipient;
+  const streetAddress = [address.line1, address.line2].filter(Boolean).join(', ');
+  return (
+    <Card isList>
+      <ListRow
+        icon="location-outline"
+        title={`${name} · ${formatPhone(phone)}`}
+        subtitle={`${streetAddress} (${address.postalCode})`}
+      />
+      {Boolean(order.deliveryNote) && (
+        <ListRow
+          icon="chatbox-outline"
+          title={t('detail.deliveryNote')}
+          subtitle={order.deliveryNote}
+        />
+      )}
+      {Boolean(message) && (
+        <ListRow icon="gift-outline" title={t('detail.giftMessage')} subtitle={message} />
+      )}
+    </Card>
+  );
+}
