@@ -5,7 +5,12 @@ import { advanceOrder } from '../../functions/orders/advanceOrder.js';
 import { cancelOrder } from '../../functions/orders/cancelOrder.js';
 import { createOperator } from '../fixtures/accounts.js';
 import { callAs } from '../fixtures/callAs.js';
-import { addTestCard, createPayingShopper, placeOrder } from '../fixtures/payments.js';
+import {
+  addTestCard,
+  createPayingShopper,
+  placeOrder,
+  SAMPLE_SHIPMENT,
+} from '../fixtures/payments.js';
 import { TEST_LOGINS } from './testLogins.js';
 
 const ACCOUNT_AGE_MS = 30 * DAY_MS;
@@ -23,7 +28,10 @@ const MINA = {
       hoursAgo: 44,
       status: 'shipped',
       pointsUsed: 5000,
-      lines: [{ productId: 'succulents', optionId: 'six' }, { productId: 'cactus', quantity: 2 }],
+      lines: [
+        { productId: 'succulents', optionId: 'six' },
+        { productId: 'cactus', quantity: 2 },
+      ],
     },
     { hoursAgo: 19, status: 'preparing', lines: [{ productId: 'bedside-table' }] },
     { hoursAgo: 2, status: 'paid', lines: [{ productId: 'tulips' }] },
@@ -48,7 +56,7 @@ const JOON = {
 
 const FULFILMENT_STEPS = [
   { status: 'preparing', delayHours: 3.2 },
-  { status: 'shipped', delayHours: 21.6, shipment: { carrier: 'cj', trackingNumber: '068421957310' } },
+  { status: 'shipped', delayHours: 21.6, shipment: SAMPLE_SHIPMENT },
   { status: 'delivered', delayHours: 49.3 },
 ];
 
@@ -58,7 +66,8 @@ function setContextTime(context, time) {
 
 async function seedOrder(context, user, { hoursAgo, status, lines, ...request }) {
   const createdAt = context.getNow() - hoursAgo * HOUR_MS;
-  const getContextAfter = (hours) => setContextTime(context, createdAt + Math.round(hours * HOUR_MS));
+  const getContextAfter = (hours) =>
+    setContextTime(context, createdAt + Math.round(hours * HOUR_MS));
   const { id: orderId } = await placeOrder(getContextAfter(0), user, {
     ...request,
     lines: lines.map((line) => ({ quantity: 1, ...line })),
@@ -80,7 +89,9 @@ async function seedShopper(context, { profile, couponIds, wishedIds, orders }) {
 
   const wishes = getUserRef(context.db, user.id).collection('wishes');
   await Promise.all(
-    wishedIds.map((id, index) => wishes.doc(id).set({ addedAt: context.getNow() - index * DAY_MS })),
+    wishedIds.map((id, index) =>
+      wishes.doc(id).set({ addedAt: context.getNow() - index * DAY_MS }),
+    ),
   );
   return user;
 }
@@ -88,14 +99,17 @@ async function seedShopper(context, { profile, couponIds, wishedIds, orders }) {
 async function seedMina(context) {
   const mina = await seedShopper(context, MINA);
   await addTestCard(context, mina, 'kb');
-  await getUserRef(context.db, mina.id).collection('addresses').doc('office').set({
-    label: 'Office',
-    name: mina.name,
-    phone: mina.phone,
-    address: { postalCode: '06100', line1: '88 Sample-daero, Gangnam-gu, Seoul', line2: '9F' },
-    deliveryNote: 'Please leave it at reception.',
-    createdAt: context.getNow(),
-  });
+  await getUserRef(context.db, mina.id)
+    .collection('addresses')
+    .doc('office')
+    .set({
+      label: 'Office',
+      name: mina.name,
+      phone: mina.phone,
+      address: { postalCode: '06100', line1: '88 Sample-daero, Gangnam-gu, Seoul', line2: '9F' },
+      deliveryNote: 'Please leave it at reception.',
+      createdAt: context.getNow(),
+    });
   return mina;
 }
 

@@ -1,5 +1,5 @@
 import { groupCardBenefits } from '@showcart/domain';
-import { useOwnCollection } from './useOwnCollection';
+import { usePaymentMethods } from './usePaymentMethods';
 import { useCardDiscounts, useInstalmentOffers } from './usePromotions';
 import { combineQueries } from './useSourceQuery';
 import { useBoundaryTime } from './useTime';
@@ -7,7 +7,7 @@ import { useBoundaryTime } from './useTime';
 /** `data` is the result of groupCardBenefits. */
 export function useCardBenefits() {
   const { data, error, refetch } = combineQueries([useCardDiscounts(), useInstalmentOffers()]);
-  const { data: paymentMethods = [] } = useOwnCollection('paymentMethods');
+  const { data: paymentMethods = [] } = usePaymentMethods();
   const [cardDiscounts, instalmentOffers] = data ?? [[], []];
   const now = useBoundaryTime(
     [...cardDiscounts, ...instalmentOffers].flatMap(({ validFrom, validTo }) => [

@@ -19,7 +19,7 @@ function buildQuery(db, { collection, where = [], orderBy = [], limit, startAfte
   ];
   if (startAfter) {
     // The id breaks ties, so equal sort values never skip or repeat a document.
-    const [, lastDirection] = orderBy[orderBy.length - 1];
+    const lastDirection = orderBy[orderBy.length - 1]?.[1] ?? 'asc';
     const cursorValues = orderBy.map(([field]) => startAfter[field]);
     constraints.push(
       firestore.orderBy(firestore.documentId(), lastDirection),

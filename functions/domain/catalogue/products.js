@@ -1,5 +1,4 @@
 // Products, their options and the summary that lists embed.
-import { normalizeSearchText } from '../common/text.js';
 
 export const PRODUCT_LINES = ['broadcast', 'online'];
 export const PRODUCT_STATUSES = ['onSale', 'soldOut', 'ended'];
@@ -21,13 +20,6 @@ export function isPurchasable(product, option = null) {
 export function listProductNames(product) {
   const translatedNames = Object.values(product.translations).map(({ name }) => name);
   return [product.name, ...translatedNames].filter(Boolean);
-}
-
-/** True if each word of `queryText` occurs in one of the product's names. */
-export function matchesProductName(product, queryText) {
-  const names = listProductNames(product).map(normalizeSearchText);
-  const words = queryText.split(/\s+/).map(normalizeSearchText).filter(Boolean);
-  return words.length > 0 && words.every((word) => names.some((name) => name.includes(word)));
 }
 
 /** What a row or card shows of a product. */

@@ -3,10 +3,8 @@ import { canTransitionOrder, mergeLines } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Row } from '@/components';
-import { useAction } from '@/hooks/useAction';
 import { useCartActions } from '@/hooks/useCart';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { openTab } from '@/navigation/navigationRef';
 import { CancelOrderSheet } from './CancelOrderSheet';
 
 /** The footer of Order detail. */
@@ -16,10 +14,6 @@ export function OrderActions({ order }) {
   const isOnline = useIsOnline();
   const { addLines } = useCartActions();
   const [isCancelSheetOpen, setIsCancelSheetOpen] = useState(false);
-  const buyAgainAction = useAction(async () => {
-    await addLines(mergeLines(order.items));
-    openTab('Cart');
-  });
 
   if (order.status === 'pending') {
     return (
@@ -43,9 +37,9 @@ export function OrderActions({ order }) {
       <Button
         isFlexible
         label={t('detail.buyAgain')}
-        isLoading={buyAgainAction.isPending}
+
         disabled={!isOnline}
-        onPress={buyAgainAction.run}
+        onPress={() => addLines(mergeLines(order.items))}
       />
       {isCancelSheetOpen && (
         <CancelOrderSheet order={order} onClose={() => setIsCancelSheetOpen(false)} />

@@ -3,7 +3,6 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Divider } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
-import { ReviewButton } from '../feedback/ReviewButton';
 import { ProductLink } from '../shop/ProductLink';
 
 export function OrderItems({ order }) {
@@ -21,7 +20,6 @@ export function OrderItems({ order }) {
           >
             <AppText variant="button">{formatWon(item.unitPrice * item.quantity)}</AppText>
           </ProductLink>
-          {order.status === 'delivered' && <ReviewButton order={order} item={item} />}
         </Fragment>
       ))}
     </Card>

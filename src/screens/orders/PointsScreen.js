@@ -29,8 +29,7 @@ function LedgerEntry({ entry: { orderId, cause, amount, createdAt } }) {
             {`${isCredit ? '+' : '−'}${formatNumber(Math.abs(amount))}`}
           </AppText>
         }
-        accessibilityHint={t('detail.title')}
-        onPress={() => navigation.navigate('OrderDetail', { orderId })}
+        onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
       />
     </Card>
   );

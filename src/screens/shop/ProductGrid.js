@@ -24,19 +24,20 @@ function GridSkeleton({ rowCount, columnCount, style }) {
   );
 }
 
-const ProductCell = memo(function Cell({ product, isHalfWidth }) {
+const ProductCell = memo(function Cell({ product, isHalfWidth, ...cardProps }) {
   return (
     <View style={[styles.cell, isHalfWidth && styles.halfWidth]}>
       <ProductCard
         product={product}
         cornerControl={<WishButton product={product} style={styles.wishButton} />}
+        {...cardProps}
       />
     </View>
   );
 });
 
-/** Takes the props of PagedList. Large text gets one column. */
-export function ProductGrid(listProps) {
+/** Takes the props of PagedList. `getCardProps(product)` overrides those of each ProductCard. */
+export function ProductGrid({ getCardProps, ...listProps }) {
   const columnCount = useIsStackedLayout() ? 1 : 2;
   return (
     <PagedList
@@ -48,7 +49,9 @@ export function ProductGrid(listProps) {
       windowSize={7}
       skeleton={<GridSkeleton rowCount={3} columnCount={columnCount} style={styles.skeleton} />}
       nextPageSkeleton={<GridSkeleton rowCount={1} columnCount={columnCount} />}
-      renderItem={({ item }) => <ProductCell product={item} isHalfWidth={columnCount > 1} />}
+      renderItem={({ item }) => (
+        <ProductCell product={item} isHalfWidth={columnCount > 1} {...getCardProps?.(item)} />
+      )}
       {...listProps}
     />
   );

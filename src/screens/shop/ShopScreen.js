@@ -2,12 +2,14 @@
 import { PRODUCT_LINES } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { AppText, EmptyState, IconButton, PillBar, Row, Screen } from '@/components';
+import { TabBar } from '@/components/inputs/TabBar';
 import { useAction } from '@/hooks/useAction';
 import { useCategories } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useShopProducts } from '@/hooks/useShopProducts';
-import { LineTabs } from './LineTabs';
+import { spacing } from '@/theme';
 import { ProductGrid } from './ProductGrid';
 import { SortButton } from './SortButton';
 
@@ -19,6 +21,10 @@ export function ShopScreen({ navigation, route: { params } }) {
   const categoryId = params?.categoryId ?? null;
   const query = useShopProducts({ line, categoryId, sort });
   const refresh = useAction(() => query.refetch({ throwOnError: true }));
+  const lineOptions = [null, ...PRODUCT_LINES].map((value) => ({
+    value,
+    label: t(`lines.${value ?? 'all'}`),
+  }));
   const categoryOptions = useCategories().map((category) => ({
     value: category.id,
     label: localizeField(category, 'name'),
@@ -54,7 +60,9 @@ export function ShopScreen({ navigation, route: { params } }) {
 
   return (
     <Screen title={t('common:tabs.Shop')} actions={actions} isScrollable={false}>
-      <LineTabs
+      <TabBar
+        options={lineOptions}
+        style={styles.lines}
         value={line}
         onChange={(value) => navigation.setParams({ line: value ?? undefined })}
       />
@@ -78,3 +86,7 @@ export function ShopScreen({ navigation, route: { params } }) {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { marginHorizontal: spacing.gutter, marginBottom: spacing.md },
+});

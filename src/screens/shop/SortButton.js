@@ -1,18 +1,17 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, ChoiceRow, Sheet } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Button, OptionSheet } from '@/components';
 import { PRODUCT_SORTS } from '@/services/products';
 
 /** Names the current sort, and opens a sheet of the others. */
 export function SortButton({ value, onChange }) {
   const { t } = useTranslation('shop');
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-
-  function selectSort(sort) {
-    setIsSheetOpen(false);
-    onChange(sort);
-  }
+  const options = Object.keys(PRODUCT_SORTS).map((sort) => ({
+    value: sort,
+    title: t(`sort.${sort}`),
+  }));
 
   return (
     <>
@@ -26,18 +25,13 @@ export function SortButton({ value, onChange }) {
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <Sheet title={t('sort.title')} onClose={() => setIsSheetOpen(false)}>
-          <View role="radiogroup" aria-label={t('sort.title')}>
-            {Object.keys(PRODUCT_SORTS).map((sort) => (
-              <ChoiceRow
-                key={sort}
-                title={t(`sort.${sort}`)}
-                isSelected={sort === value}
-                onPress={() => selectSort(sort)}
-              />
-            ))}
-          </View>
-        </Sheet>
+        <OptionSheet
+          title={t('sort.title')}
+          options={options}
+          value={value}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

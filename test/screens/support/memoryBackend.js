@@ -5,9 +5,14 @@ const OPERATORS = {
   '>': (value, operand) => value > operand,
   '>=': (value, operand) => value >= operand,
   '<': (value, operand) => value < operand,
+  '<=': (value, operand) => value <= operand,
   in: (value, operand) => operand.includes(value),
   'array-contains': (value, operand) => value?.includes(operand),
 };
+
+function getFieldValue(document, fieldPath) {
+  return fieldPath.split('.').reduce((value, key) => value?.[key], document);
+}
 
 function compareByField([field, direction]) {
   const sign = direction === 'desc' ? -1 : 1;
@@ -29,7 +34,9 @@ export function createMemoryBackend({ documents, callables }) {
       .filter((path) => path.slice(0, path.lastIndexOf('/')) === collection)
       .map(getDocument)
       .filter((document) =>
-        where.every(([field, operator, operand]) => OPERATORS[operator](document[field], operand)),
+        where.every(([field, operator, operand]) =>
+          OPERATORS[operator](getFieldValue(document, field), operand),
+        ),
       );
     for (const order of orderBy.toReversed()) matches.sort(compareByField(order));
     const startIndex = matches.findIndex((document) => document.id === startAfter?.id) + 1;
