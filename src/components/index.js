@@ -45,3 +45,4 @@ export * from './text/Price';
 export * from './inputs/DigitBoxes';
 export * from './cards/SavedEntryCard';
 export * from './sheets/OptionSheet';
+export * from './inputs/TabBar';

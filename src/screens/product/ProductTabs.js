@@ -1,12 +1,9 @@
 // Details, reviews and inquiries.
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { AppText, Touchable } from '@/components';
-import { useTheme } from '@/context/ThemeContext';
+import { AppText, TabBar } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useProductRating } from '@/hooks/useProductRating';
-import { sizes } from '@/theme';
 import { ProductInquiries } from '../feedback/ProductInquiries';
 import { ProductReviews } from '../feedback/ProductReviews';
 
@@ -14,38 +11,18 @@ const TAB_NAMES = ['details', 'reviews', 'inquiries'];
 
 export function ProductTabs({ product }) {
   const { t } = useTranslation('product');
-  const { colors } = useTheme();
   const { localizeField } = useFormat();
   const rating = useProductRating(product.id);
   const [selectedName, setSelectedName] = useState('details');
 
-  function renderTab(name) {
-    const isSelected = name === selectedName;
+  const tabs = TAB_NAMES.map((name) => {
     const countText = name === 'reviews' && rating ? ` ${rating.count}` : '';
-    return (
-      <Touchable
-        key={name}
-        role="tab"
-        aria-selected={isSelected}
-        style={[styles.tab, { borderBottomColor: isSelected ? colors.primary : colors.border }]}
-        onPress={() => setSelectedName(name)}
-      >
-        <AppText
-          variant="bodyStrong"
-          color={isSelected ? 'primary' : 'textSecondary'}
-          align="center"
-        >
-          {t(`tabs.${name}`) + countText}
-        </AppText>
-      </Touchable>
-    );
-  }
+    return { value: name, label: t(`tabs.${name}`) + countText };
+  });
 
   return (
     <>
-      <View role="tablist" style={styles.tabs}>
-        {TAB_NAMES.map(renderTab)}
-      </View>
+      <TabBar options={tabs} value={selectedName} onChange={setSelectedName} />
       {selectedName === 'details' && (
         <>
           <AppText>{localizeField(product, 'description')}</AppText>
@@ -59,14 +36,3 @@ export function ProductTabs({ product }) {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  tabs: { flexDirection: 'row' },
-  tab: {
-    flexGrow: 1,
-    flexShrink: 1,
-    minHeight: sizes.mainButton,
-    justifyContent: 'center',
-    borderBottomWidth: 2,
-  },
-});
