@@ -4,7 +4,7 @@ import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { createQueryCache } from '@/services/queryCache';
-import { persistOptions } from '@/services/queryPersistence';
+import { createPersistOptions } from '@/services/queryPersistence';
 import { useAdapters } from './AdaptersContext';
 
 const QueryContext = createContext(null);
@@ -13,6 +13,7 @@ const QueryContext = createContext(null);
 function watchOnlineState({ backend, network }, setOnline) {
   let hasNetwork = true;
   let isListenerConnected = true;
+  setOnline(true);
   const unwatchNetwork = network.watchConnection((isConnected) => {
     if (isConnected && !hasNetwork) backend.restartConnection();
     hasNetwork = isConnected;
@@ -22,7 +23,11 @@ function watchOnlineState({ backend, network }, setOnline) {
     isListenerConnected = isConnected;
     setOnline(hasNetwork && isListenerConnected);
   });
+  const unwatchFocus = focusManager.subscribe((isFocused) => {
+    if (isFocused && hasNetwork && !isListenerConnected) backend.restartConnection();
+  });
   return () => {
+    unwatchFocus();
     unwatchNetwork();
     unwatchBackend();
   };
@@ -35,6 +40,7 @@ function RestoreGate({ children }) {
 export function QueryProvider({ children }) {
   const adapters = useAdapters();
   const [queryCache] = useState(() => createQueryCache(adapters.backend));
+  const [persistOptions] = useState(createPersistOptions);
 
   useEffect(() => {
     onlineManager.setEventListener((setOnline) => watchOnlineState(adapters, setOnline));

@@ -13,9 +13,11 @@ function indexById(entities) {
 
 function mergeDays(days) {
   const publishedDays = days.filter(Boolean);
-  const slots = [...indexById(publishedDays.flatMap((day) => day.slots)).values()];
+  const slotsById = indexById(publishedDays.flatMap((day) => day.slots));
+  const slots = [...slotsById.values()].sort((first, second) => first.startAt - second.startAt);
   return {
     slots,
+    slotsById,
     productsById: indexById(publishedDays.flatMap((day) => day.products)),
     boundaries: slots.flatMap((slot) => [slot.startAt, slot.endAt]),
   };
@@ -36,8 +38,8 @@ export function ScheduleProvider({ children }) {
 }
 
 /**
- * Returns `{ slots, productsById, boundaries, todayKey, dayKeys, slotTime }`. Pass `slotTime` as
- * `now` to the slot rules: it changes only when a slot starts or ends.
+ * Returns `{ slots, slotsById, productsById, boundaries, todayKey, dayKeys, slotTime }`. Pass
+ * `slotTime` as `now` to the slot rules: it changes only when a slot starts or ends.
  */
 export function useSchedule() {
   return useContext(ScheduleContext);

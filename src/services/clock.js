@@ -26,6 +26,7 @@ export function createClock() {
     getNow: () => Date.now() + offsetMs,
     /** Constant between ticks, as useSyncExternalStore requires. */
     getTickTime: () => lastTickDeviceTime + offsetMs,
+    getOffset: () => offsetMs,
     toServerTime: (deviceTime) => deviceTime + offsetMs,
     subscribe(notify) {
       subscribers.add(notify);

@@ -1,6 +1,7 @@
 // The react-query client, and the Firestore listeners that keep its live queries current.
 import { ErrorCode, MINUTE_MS, toShopError } from '@showcart/domain';
 import { hashKey, QueryClient } from '@tanstack/react-query';
+import { evictIdleQueries, findEarlierDayState } from './queryEviction';
 
 // A listener outlives its last screen briefly, so going back and forth costs no reads.
 const IDLE_LISTENER_TIMEOUT_MS = MINUTE_MS;
@@ -27,6 +28,7 @@ export function createQueryCache(backend) {
     },
   });
   const listeners = new Map();
+  let evictionTimer = null;
 
   function closeListener(queryHash) {
     const listener = listeners.get(queryHash);
@@ -34,6 +36,20 @@ export function createQueryCache(backend) {
     clearTimeout(listener.idleTimer);
     listener.unsubscribe();
     listeners.delete(queryHash);
+  }
+
+  function closeIfIdle(query) {
+    if (query.getObserversCount() > 0) return;
+    closeListener(query.queryHash);
+    // A first snapshot that is still awaited can no longer arrive.
+    query.cancel({ revert: true });
+  }
+
+  function restartIdleTimer(query) {
+    const listener = listeners.get(query.queryHash);
+    if (!listener) return;
+    clearTimeout(listener.idleTimer);
+    listener.idleTimer = setTimeout(() => closeIfIdle(query), IDLE_LISTENER_TIMEOUT_MS);
   }
 
   /** Resolves with the first snapshot, and writes later ones straight to the cache. */
@@ -55,22 +71,18 @@ export function createQueryCache(backend) {
       listeners.set(queryHash, {
         unsubscribe: backend.watchSource(source, handleData, handleError),
       });
+      // A fetch that was paused offline may resume after its screen has closed.
+      restartIdleTimer(queryClient.getQueryCache().get(queryHash));
     });
   }
 
-  function closeIfIdle(query) {
-    if (query.getObserversCount() > 0) return;
-    closeListener(query.queryHash);
-    // A first snapshot that is still awaited can no longer arrive.
-    query.cancel({ revert: true });
-  }
-
   queryClient.getQueryCache().subscribe(({ type, query }) => {
-    const listener = listeners.get(query.queryHash);
     if (type === 'removed') closeListener(query.queryHash);
-    if (type === 'observerRemoved' && listener) {
-      clearTimeout(listener.idleTimer);
-      listener.idleTimer = setTimeout(() => closeIfIdle(query), IDLE_LISTENER_TIMEOUT_MS);
+    if (type === 'observerRemoved') restartIdleTimer(query);
+    if (type === 'observerAdded' || type === 'observerRemoved') {
+      // Deferred until the render has attached all of its observers.
+      clearTimeout(evictionTimer);
+      evictionTimer = setTimeout(() => evictIdleQueries(queryClient), 0);
     }
   });
 
@@ -80,7 +92,10 @@ export function createQueryCache(backend) {
       queryFn: ({ queryKey }) => openListener(queryKey, source),
       enabled: source !== null,
       staleTime: (query) => (listeners.has(query.queryHash) ? Infinity : 0),
+      // evictIdleQueries bounds these by count, not by age.
       gcTime: Infinity,
+      initialData: () => findEarlierDayState(queryClient, source)?.data,
+      initialDataUpdatedAt: () => findEarlierDayState(queryClient, source)?.dataUpdatedAt,
     };
   }
 

@@ -1,1 +1,3 @@
+export * from './listings.js';
+export * from './reminders.js';
 export * from './slots.js';

@@ -2,11 +2,11 @@ import { formatClockTime } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClock } from '@/context/ClockContext';
+import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useScheduleDay } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { useTodayKey } from '@/hooks/useTime';
 import { spacing } from '@/theme';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
@@ -16,8 +16,9 @@ function LastUpdateTime() {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormat();
   const clock = useClock();
-  const todayKey = useTodayKey();
-  const { dataUpdatedAt } = useScheduleDay(todayKey);
+  const { todayKey, dayKeys } = useSchedule();
+  // After days without a connection, the window's first day is the last one still stored.
+  const { dataUpdatedAt } = useScheduleDay(dayKeys[0]);
   if (!dataUpdatedAt) return null;
   const updatedAt = clock.toServerTime(dataUpdatedAt);
   return (

@@ -1,4 +1,5 @@
 // A video that starts muted. Android's native controls have no sound button, so it adds one.
+import { useIsFocused } from '@react-navigation/native';
 import { useEvent } from 'expo';
 import { useVideoPlayer, VideoView } from 'expo-video';
 import { useEffect, useRef, useState } from 'react';
@@ -19,14 +20,19 @@ function Playback({ uri, onRetry }) {
   const player = useVideoPlayer(uri, (newPlayer) => setMuted(newPlayer, true));
   const { status } = useEvent(player, 'statusChange', { status: player.status });
   const { muted: isMuted } = useEvent(player, 'mutedChange', { muted: player.muted });
+  const isFocused = useIsFocused();
   const hasStartedRef = useRef(false);
 
   // The status returns to "readyToPlay" after each seek, which must not resume a paused video.
   useEffect(() => {
-    if (status !== 'readyToPlay' || hasStartedRef.current) return;
+    if (!isFocused || status !== 'readyToPlay' || hasStartedRef.current) return;
     hasStartedRef.current = true;
     player.play();
-  }, [player, status]);
+  }, [isFocused, player, status]);
+
+  useEffect(() => {
+    if (!isFocused) player.pause();
+  }, [isFocused, player]);
 
   if (status === 'error') {
     return (

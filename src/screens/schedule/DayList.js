@@ -1,0 +1,113 @@
+// One day's shows, scrolled to the linked or live one, with the "On air" button over them.
+import { findLiveSlot } from '@showcart/domain';
+import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { AppText, Icon, Touchable } from '@/components';
+import { useSchedule } from '@/context/ScheduleContext';
+import { useTheme } from '@/context/ThemeContext';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
+import { radius, shadows, sizes, spacing } from '@/theme';
+import { SlotList } from './SlotList';
+import { useDayAirings } from './useDayAirings';
+
+// Leaves the show before it in view: a viewer often wants what has just ended.
+const ANCHOR_VIEW_POSITION = 0.5;
+const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 25, minimumViewTime: 150 };
+
+function OnAirButton({ onPress }) {
+  const { t } = useTranslation('schedule');
+  const { colors } = useTheme();
+  return (
+    <Touchable
+      aria-label={t('goToLive')}
+      style={[styles.onAirButton, { backgroundColor: colors.onAirBadge }]}
+      onPress={onPress}
+    >
+      <Icon name="radio" size={18} color="onImage" />
+      <AppText variant="bodyStrong" color="onImage">
+        {t('goToLive')}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The linked show; else, today, the live or next one; else the first. */
+function findAnchorIndex(airings, { linkedSlot, isToday, slotTime }) {
+  if (linkedSlot) return airings.findIndex(({ slot }) => slot.id === linkedSlot.id);
+  if (!isToday) return 0;
+  const pastCount = airings.filter(({ slot }) => slot.endAt <= slotTime).length;
+  return Math.min(pastCount, airings.length - 1);
+}
+
+export function DayList({ selection, emptyState }) {
+  const { dayKey, filter, linkedSlot, resetSelection } = selection;
+  const { slots, slotTime, todayKey } = useSchedule();
+  const airings = useDayAirings(dayKey, filter);
+  const isMotionReduced = useReducedMotion();
+  const viewPosition = useIsStackedLayout() ? 0 : ANCHOR_VIEW_POSITION;
+  const listRef = useRef(null);
+  const [isListLoaded, setIsListLoaded] = useState(false);
+  const [viewableIndexes, setViewableIndexes] = useState(null);
+
+  const liveSlot = findLiveSlot(slots, slotTime);
+  const liveIndex = airings.findIndex(({ slot }) => slot.id === liveSlot?.id);
+  const isLiveSlotVisible = liveIndex !== -1 && (viewableIndexes?.includes(liveIndex) ?? true);
+  const anchorIndex = findAnchorIndex(airings, {
+    linkedSlot,
+    isToday: dayKey === todayKey,
+    slotTime,
+  });
+
+  const scrollToAnchor = useEffectEvent(() => {
+    if (anchorIndex > 0)
+      listRef.current.scrollToIndex({ index: anchorIndex, viewPosition, animated: false });
+    else listRef.current.scrollToTop({ animated: false });
+  });
+
+  // A slot boundary moves the anchor too, but must not move the list under the shopper's thumb.
+  const isEmpty = airings.length === 0;
+  useLayoutEffect(() => {
+    if (isListLoaded) scrollToAnchor();
+  }, [isListLoaded, isEmpty, dayKey, filter, linkedSlot?.id]);
+
+  function showLiveSlot() {
+    if (liveIndex === -1) resetSelection();
+    else
+      listRef.current.scrollToIndex({ index: liveIndex, viewPosition, animated: !isMotionReduced });
+  }
+
+  return (
+    <>
+      <SlotList
+        ref={listRef}
+        airings={airings}
+        highlightedSlotId={linkedSlot?.id}
+        initialScrollIndex={anchorIndex > 0 && !isListLoaded ? anchorIndex : undefined}
+        viewabilityConfig={VIEWABILITY_CONFIG}
+        onViewableItemsChanged={({ viewableItems }) =>
+          setViewableIndexes(viewableItems.map(({ index }) => index))
+        }
+        onLoad={() => setIsListLoaded(true)}
+        ListEmptyComponent={emptyState}
+      />
+      {liveSlot && !isLiveSlotVisible && <OnAirButton onPress={showLiveSlot} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  onAirButton: {
+    position: 'absolute',
+    bottom: spacing.md,
+    alignSelf: 'center',
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    paddingHorizontal: spacing.lg,
+    borderRadius: radius.round,
+    boxShadow: shadows.raised,
+  },
+});
