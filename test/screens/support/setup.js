@@ -1,6 +1,7 @@
 // Mocks for the native modules that jest-expo does not cover.
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
+import { resetNotificationCenter } from './notificationsMock';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
   require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
@@ -13,13 +14,14 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
-jest.mock('expo-video', () => ({
-  VideoView: require('react-native').View,
-  useVideoPlayer: () => ({
-    status: 'readyToPlay',
-    muted: true,
-    addListener: () => ({ remove() {} }),
-  }),
+jest.mock('expo-video', () => require('./videoMock'));
+jest.mock('expo-notifications', () => require('./notificationsMock').notificationsModule);
+// FlashList's own jestSetup mocks this module, but also replaces FlashList with a removed export.
+jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
+  ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+  measureParentSize: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureFirstChildLayout: () => ({ x: 0, y: 0, width: 400, height: 900 }),
+  measureItemLayout: () => ({ x: 0, y: 0, width: 400, height: 100 }),
 }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
@@ -32,3 +34,4 @@ jest.mock('expo-crypto', () => ({
 configure({ asyncUtilTimeout: 5000 });
 
 beforeEach(() => AsyncStorage.clear());
+beforeEach(() => resetNotificationCenter());
