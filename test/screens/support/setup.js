@@ -14,6 +14,10 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('react-native-webview', () => ({ WebView: require('react-native').View }));
+jest.mock('expo-contacts', () => ({
+  Contact: { presentPicker: jest.fn() },
+  requestPermissionsAsync: jest.fn(),
+}));
 jest.mock('expo-video', () => require('./videoMock'));
 jest.mock('expo-notifications', () => require('./notificationsMock').notificationsModule);
 // FlashList's own jestSetup mocks this module, but also replaces FlashList with a removed export.
