@@ -1,1 +1,6 @@
-export const callables = {}; // SCAFFOLD
+import { diagnosticBatchSchema } from '../domain/index.js';
+import { reportDiagnostics } from './reportDiagnostics.js';
+
+export const callables = {
+  reportDiagnostics: { access: 'public', schema: diagnosticBatchSchema, handle: reportDiagnostics },
+};

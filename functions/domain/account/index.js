@@ -1,1 +1,3 @@
+export * from './diagnostics.js';
+export * from './signIn.js';
 export * from './user.js';

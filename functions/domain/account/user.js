@@ -1,4 +1,15 @@
-// The initial state of a user document.
+// The user document: its initial state, its profile fields and its retention after deletion.
+import { object } from 'yup';
+import { personNameField, phoneField } from '../common/fields.js';
+
+export const PURGE_DELAY_DAYS = 5;
+
+export const profileSchema = object({ name: personNameField, phone: phoneField });
+
+/** The proved address that signs `user` in. Null for a provider account that has none. */
+export function getSignInDestination(user) {
+  return user.email ?? user.signInPhone;
+}
 
 export function buildUser({ userId, email = null, signInPhone = null, now }) {
   return {
