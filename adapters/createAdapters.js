@@ -3,12 +3,14 @@ import { createAuthService } from '@/services/auth';
 import { createBackend } from '@/services/backend';
 import { createMediaStore } from './mediaStore';
 
-export function createAdapters({ config, firebase, deviceAdapters }) {
+/** `identityProvider` is null where the shop offers no provider sign-in. */
+export function createAdapters({ config, firebase, deviceAdapters, identityProvider }) {
   const backend = createBackend(firebase);
   return {
     config,
     backend,
-    authService: createAuthService(firebase),
+    identityProvider,
+    authService: createAuthService({ ...firebase, backend }),
     mediaStore: createMediaStore({ backend, uploadFile: deviceAdapters.uploadFile }),
     ...deviceAdapters,
   };

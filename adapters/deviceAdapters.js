@@ -1,15 +1,22 @@
 // The adapters that need a phone's native modules.
+import { getReactNativePersistence } from 'firebase/auth';
+import { biometricStore } from './biometricStore';
 import { CardForm } from './CardForm';
 import { contacts } from './contacts';
+import { readDeviceInfo } from './deviceInfo';
 import { mediaPicker } from './mediaPicker';
 import { network } from './network';
 import { createReminderService } from './reminderService';
+import { secureStorage } from './secureStorage';
 import { uploadFile } from './uploadFile';
 
 export function createDeviceAdapters() {
   return {
+    authPersistence: getReactNativePersistence(secureStorage),
+    biometricStore,
     CardForm,
     contacts,
+    deviceInfo: readDeviceInfo(),
     mediaPicker,
     network,
     reminderService: createReminderService(),

@@ -1,4 +1,4 @@
-// The Firebase client SDK's three services.
+// The Firebase client SDK's three services, and what the session needs beside them.
 import { FUNCTIONS_REGION } from '@showcart/domain';
 import { initializeApp } from 'firebase/app';
 import { initializeAuth } from 'firebase/auth';
@@ -11,5 +11,7 @@ export function connectFirebase(firebaseConfig, authPersistence) {
     auth: initializeAuth(app, { persistence: authPersistence }),
     db: getFirestore(app),
     functions: getFunctions(app, FUNCTIONS_REGION),
+    authPersistence,
+    secureTokenUrl: 'https://securetoken.googleapis.com/v1/token',
   };
 }

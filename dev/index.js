@@ -7,16 +7,24 @@ import { connectFirebase } from '../adapters/firebase';
 import { App } from '../App';
 import { createBrowserAdapters } from './adapters/browserAdapters';
 import { updateDeviceSettings } from './adapters/deviceSettings';
+import { emulatedIdentityProvider } from './adapters/emulatedIdentityProvider';
 import { buildAddresses } from './addresses';
+import { buildDemoSeller } from './app/demoSeller';
 import { PhoneFrame } from './app/PhoneFrame';
 import { connectEmulators, DEV_FIREBASE_CONFIG } from './connectEmulators';
 
 function createDevAdapters(hostAndPort, deviceAdapters) {
   const [host, port] = hostAndPort.split(':');
-  const config = { firebase: DEV_FIREBASE_CONFIG };
-  const firebase = connectFirebase(config.firebase, deviceAdapters.authPersistence);
-  connectEmulators(firebase, buildAddresses(host, Number(port)));
-  return createAdapters({ config, firebase, deviceAdapters });
+  const addresses = buildAddresses(host, Number(port));
+  const firebase = connectFirebase(DEV_FIREBASE_CONFIG, deviceAdapters.authPersistence);
+  connectEmulators(firebase, addresses);
+  const secureTokenUrl = `${addresses.urls.auth}/securetoken.googleapis.com/v1/token`;
+  return createAdapters({
+    config: { seller: buildDemoSeller(addresses.urls.app) },
+    firebase: { ...firebase, secureTokenUrl },
+    deviceAdapters,
+    identityProvider: emulatedIdentityProvider,
+  });
 }
 
 function startInBrowser() {

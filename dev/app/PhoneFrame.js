@@ -1,10 +1,18 @@
-// Shows the app at a phone's size in a wide browser window.
+// Shows the app at a phone's size in a wide browser window, with the dev panel beside it.
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { DevPanel } from './DevPanel';
 
 const PHONE_WIDTH = 390;
 const PHONE_HEIGHT = 844;
 const PHONE_RADIUS = 28;
 const MIN_FRAMED_WINDOW_WIDTH = 600;
+const MIN_PANEL_WINDOW_WIDTH = 780;
+
+const PANEL_POSITION = {
+  position: 'absolute',
+  top: 24,
+  left: `calc(50% + ${PHONE_WIDTH / 2 + 24}px)`,
+};
 
 // Korean wraps between words, as it does on a phone.
 const TEXT_CSS = 'body { word-break: keep-all; }';
@@ -16,11 +24,13 @@ const FRAMED_MODAL_CSS = `body > div:not(#root):has([aria-modal]) {
 }`;
 
 export function PhoneFrame({ children }) {
-  const isFramed = useWindowDimensions().width >= MIN_FRAMED_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isFramed = width >= MIN_FRAMED_WINDOW_WIDTH;
   return (
     <View style={[styles.fill, isFramed && styles.window]}>
       <style>{TEXT_CSS + (isFramed ? FRAMED_MODAL_CSS : '')}</style>
       <View style={[styles.fill, isFramed && styles.phone]}>{children}</View>
+      {width >= MIN_PANEL_WINDOW_WIDTH && <DevPanel style={PANEL_POSITION} />}
     </View>
   );
 }

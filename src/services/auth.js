@@ -1,10 +1,67 @@
 // The signed-in session, over Firebase Authentication.
-import { onAuthStateChanged, signInWithCustomToken, signOut } from 'firebase/auth';
+import {
+  beforeAuthStateChanged,
+  inMemoryPersistence,
+  OAuthProvider,
+  onAuthStateChanged,
+  reauthenticateWithCredential,
+  setPersistence,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+} from 'firebase/auth';
+import { exchangeRefreshToken } from './secureToken';
 
-export function createAuthService({ auth }) {
+function buildCredential({ providerId, idToken, rawNonce }) {
+  return new OAuthProvider(providerId).credential({ idToken, rawNonce });
+}
+
+export function createAuthService({ auth, authPersistence, backend, secureTokenUrl }) {
+  function signInWithToken(customToken) {
+    return signInWithCustomToken(auth, customToken);
+  }
+
+  async function signInThroughCallable(callableName, data) {
+    const { customToken } = await backend.callFunction(callableName, data);
+    await signInWithToken(customToken);
+  }
+
+  /** The SDK cannot sign in from a refresh token, so the server trades it for a custom token. */
+  async function signInWithRefreshToken(refreshToken) {
+    const tokenUrl = `${secureTokenUrl}?key=${auth.config.apiKey}`;
+    const idToken = await exchangeRefreshToken(tokenUrl, refreshToken);
+    await signInThroughCallable('createBiometricToken', { idToken });
+  }
+
+  async function signInWithProvider(providerToken) {
+    // The rules refuse every read until the user document exists, so the session waits for it.
+    const unsubscribe = beforeAuthStateChanged(auth, async (user) => {
+      await backend.callFunction('completeProviderSignIn', { idToken: await user.getIdToken() });
+    });
+    try {
+      await signInWithCredential(auth, buildCredential(providerToken));
+    } finally {
+      unsubscribe();
+    }
+  }
+
   return {
     watchUserId: (onChange) => onAuthStateChanged(auth, (user) => onChange(user?.uid ?? null)),
-    signInWithToken: (customToken) => signInWithCustomToken(auth, customToken),
+    requestSignInCode: (request) => backend.callFunction('requestSignInCode', request),
+    signInWithCode: (request) => signInThroughCallable('verifySignInCode', request),
+    signInWithToken,
+    signInWithRefreshToken,
+    signInWithProvider,
+    reSignInWithProvider: (providerToken) =>
+      reauthenticateWithCredential(auth.currentUser, buildCredential(providerToken)),
+    isProviderLinked: () =>
+      auth.currentUser?.providerData.some(({ providerId }) => providerId.startsWith('oidc.')),
+    getRefreshToken: () => auth.currentUser.refreshToken,
+    /** The SDK signs out if the server refuses the refresh. */
+    refreshIdToken: async () => auth.currentUser?.getIdToken(true),
+    /** A session that is not persisted ends with the process. */
+    setSessionPersisted: (isPersisted) =>
+      setPersistence(auth, isPersisted ? authPersistence : inMemoryPersistence),
     signOut: () => signOut(auth),
   };
 }
