@@ -1,1 +1,3 @@
-export const authRoutes = []; // SCAFFOLD
+import { SignInScreen } from './SignInScreen';
+
+export const authRoutes = [{ name: 'SignIn', path: 'sign-in', component: SignInScreen }];
