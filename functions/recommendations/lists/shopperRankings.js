@@ -1,0 +1,74 @@
+// Every ranking that goes into one shopper's list, and its weight there.
+import { memoize, uniq } from 'es-toolkit';
+import { DAY_MS, isPurchasable, listJustBoughtIds } from '../../domain/index.js';
+import { tokenizeName } from '../model/names.js';
+import { createItemRanker } from '../model/rankItems.js';
+import { rankPreferredItems, rankPremieres, rankRepeatPurchases } from './ruleRankings.js';
+import { listShopperEvents } from './shopperEvents.js';
+import { toModelItem } from './snapshot.js';
+
+const PREMIERE_HISTORY_LENGTH = 15;
+
+const RANKING_SETTINGS = {
+  personal: { weight: 1, maxLength: Infinity },
+  general: { weight: 0.2, maxLength: Infinity },
+  today: { weight: 1.1, maxLength: 5 },
+  preferred: { weight: 0.9, maxLength: 20 },
+  premieres: { weight: 0.85, maxLength: 2 },
+  repeats: { weight: 0.8, maxLength: 2 },
+  // Keeps shows in the stored list, for the Schedule's "For you".
+  scheduled: { weight: 0.2, maxLength: 10 },
+};
+
+function applySettings(entriesByName) {
+  return Object.entries(RANKING_SETTINGS).map(([name, { weight, maxLength }]) => ({
+    weight,
+    entries: entriesByName[name].slice(0, maxLength),
+  }));
+}
+
+/** Returns `buildRankings(shopper, now)`, whose result is the input of fuseRankings. */
+export function createRankingsBuilder({ model, scheduledIds, premiereIds }, productsById) {
+  const rankItems = createItemRanker(model);
+  const getTokenizedItem = memoize((productId) => {
+    const item = toModelItem(productsById.get(productId));
+    return { ...item, tokens: tokenizeName(item.name) };
+  });
+  const premieres = [...productsById.keys()]
+    .filter((productId) => premiereIds.has(productId) || !model.indexByItemId.has(productId))
+    .map((productId) => getTokenizedItem(productId));
+
+  return function buildRankings(shopper, now) {
+    const { preferredCategories, history, orders } = shopper;
+    const events = listShopperEvents(shopper, now);
+    const todayEvents = events.filter((event) => now - event.at < DAY_MS);
+    const latestItems = uniq(events.map((event) => event.itemId).reverse())
+      .filter((productId) => productsById.has(productId))
+      .slice(0, PREMIERE_HISTORY_LENGTH)
+      .map((productId) => getTokenizedItem(productId));
+
+    const excludedIds = new Set([...history.hiddenProductIds, ...listJustBoughtIds(orders, now)]);
+    const isOffered = (id) =>
+      productsById.has(id) && isPurchasable(productsById.get(id)) && !excludedIds.has(id);
+    const isEligible = (item) => isOffered(model.items[item].id);
+
+    const general = rankItems({ events, now, categoryIds: preferredCategories, isEligible });
+    const personal = general.filter((entry) => entry.isPersonal);
+    const today = todayEvents.length > 0 ? rankItems({ events: todayEvents, now, isEligible }) : [];
+    const wasBought = (id) =>
+      events.some(({ itemId, type }) => itemId === id && type === 'purchase');
+    return applySettings({
+      personal,
+      general,
+      today: today.filter((entry) => entry.isPersonal && !wasBought(entry.itemId)),
+      preferred: rankPreferredItems(general, preferredCategories),
+      premieres: rankPremieres(
+        premieres.filter(({ id }) => isOffered(id)),
+        latestItems,
+        preferredCategories,
+      ),
+      repeats: rankRepeatPurchases(model, events).filter(({ itemId }) => isOffered(itemId)),
+      scheduled: personal.filter(({ itemId }) => scheduledIds.has(itemId)),
+    });
+  };
+}

@@ -1,0 +1,51 @@
+// What all shoppers did before a moment, as graphs and counts that hold no shopper id.
+import { BASKET_GRAPH, CO_PURCHASE_GRAPH, HISTORY, SIMILAR_SHOPPERS } from './constants.js';
+import { getDecay, splitIntoBaskets, summarizeEvents } from './history.js';
+import { buildCoOccurrenceGraph } from './itemGraphs.js';
+import { countInteractions, createItemStatistics } from './itemStatistics.js';
+import { createMatrixBuilder, getRowLength, mapMatrix, transposeMatrix } from './sparseMatrix.js';
+
+function addDecayedRow(builder, interactions, now, halfLife) {
+  for (const { item, weight, lastAt } of interactions.slice(0, HISTORY.maxItemCount)) {
+    builder.addEntry(item, weight * getDecay(now - lastAt, halfLife));
+  }
+  builder.endRow();
+}
+
+/** `histories` holds each shopper's events in time order. Events after `now` are ignored. */
+export function buildBehaviour(histories, indexByItemId, now) {
+  const itemCount = indexByItemId.size;
+  const statistics = createItemStatistics(itemCount);
+  const coPurchaseRows = createMatrixBuilder();
+  const basketRows = createMatrixBuilder();
+  const shopperRows = createMatrixBuilder();
+
+  // Latest shoppers first, so that a truncated row of `itemShoppers` keeps the active ones.
+  const pastHistories = histories
+    .map((events) => events.filter((event) => event.at <= now))
+    .filter((events) => events.length > 0)
+    .sort((first, second) => second.at(-1).at - first.at(-1).at);
+
+  for (const events of pastHistories) {
+    const interactions = summarizeEvents(events, indexByItemId);
+    countInteractions(statistics, interactions, now);
+    addDecayedRow(coPurchaseRows, interactions, now, CO_PURCHASE_GRAPH.halfLife);
+    addDecayedRow(shopperRows, interactions, now, SIMILAR_SHOPPERS.halfLife);
+    for (const basket of splitIntoBaskets(events)) {
+      addDecayedRow(basketRows, summarizeEvents(basket, indexByItemId), now, BASKET_GRAPH.halfLife);
+    }
+  }
+
+  const shopperItems = shopperRows.build(itemCount);
+  const unitRows = mapMatrix(
+    shopperItems,
+    (_, row) => getRowLength(shopperItems, row) ** -(SIMILAR_SHOPPERS.sizeExponent ?? 0.5),
+  );
+  return {
+    statistics,
+    coPurchaseGraph: buildCoOccurrenceGraph(coPurchaseRows.build(itemCount), CO_PURCHASE_GRAPH),
+    basketGraph: buildCoOccurrenceGraph(basketRows.build(itemCount), BASKET_GRAPH),
+    shopperItems,
+    itemShoppers: transposeMatrix(unitRows),
+  };
+}

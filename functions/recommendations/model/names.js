@@ -1,0 +1,48 @@
+// Name similarity: the cosine of TF-IDF vectors.
+import { sumBy, uniq } from 'es-toolkit';
+import { NAME_GRAPH } from './constants.js';
+import { buildNeighbourGraph } from './itemGraphs.js';
+import { createMatrixBuilder, mapMatrix, transposeMatrix } from './sparseMatrix.js';
+
+// Korean compounds have no spaces, so 러닝화 and 러닝 match only through their syllable pairs.
+function splitWord(word) {
+  if (!/\p{Script=Hangul}/u.test(word)) return [word];
+  return Array.from({ length: word.length - 1 }, (_, start) => word.slice(start, start + 2));
+}
+
+export function tokenizeName(name) {
+  const words =
+    name
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\p{N}]{2,}/gu) ?? [];
+  return uniq(words.flatMap(splitWord));
+}
+
+function buildNameVectors(items) {
+  const tokenLists = items.map((item) => tokenizeName(item.name));
+  const vocabulary = new Map();
+  for (const token of tokenLists.flat()) {
+    if (!vocabulary.has(token)) vocabulary.set(token, { column: vocabulary.size, itemCount: 0 });
+    vocabulary.get(token).itemCount += 1;
+  }
+
+  const getWeight = (term) => Math.log(1 + items.length / term.itemCount) ** (NAME_GRAPH.idf ?? 1);
+  const builder = createMatrixBuilder();
+  for (const tokens of tokenLists) {
+    const terms = tokens.map((token) => vocabulary.get(token));
+    const norm = Math.sqrt(sumBy(terms, (term) => getWeight(term) ** 2));
+    for (const term of terms) builder.addEntry(term.column, getWeight(term) / norm);
+    builder.endRow();
+  }
+  return builder.build(vocabulary.size);
+}
+
+export function buildNameGraph(items) {
+  const vectors = buildNameVectors(items);
+  const cosines = buildNeighbourGraph(vectors, transposeMatrix(vectors), {
+    neighbourCount: NAME_GRAPH.neighbourCount,
+    maxGroupSize: NAME_GRAPH.maxItemsPerToken,
+  });
+  return mapMatrix(cosines, (cosine) => cosine ** NAME_GRAPH.similarityExponent);
+}

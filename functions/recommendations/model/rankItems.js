@@ -1,0 +1,30 @@
+// Ranks items for one shopper with a trained model.
+import { range } from 'es-toolkit';
+import { createCandidateSelector } from './candidates.js';
+import { scoreCandidates } from './ranker.js';
+import { buildReason, findStrongestEvidence } from './reasons.js';
+
+/**
+ * Returns `rankItems({ events, now, categoryIds?, isEligible? })`, which lists items that the
+ * shopper has not bought, best first, as `{ itemId, categoryId, isPersonal, getReason }`.
+ */
+export function createItemRanker(model) {
+  const selectCandidates = createCandidateSelector(model);
+
+  return function rankItems(request) {
+    const { profile, candidates, features } = selectCandidates(request);
+    const scores = scoreCandidates(features, model.weights);
+    const rows = range(candidates.length).sort((first, second) => scores[second] - scores[first]);
+    return rows.map((row) => {
+      const item = candidates[row];
+      const evidence = findStrongestEvidence(features, model.weights, row);
+      return {
+        itemId: model.items[item].id,
+        categoryId: model.items[item].categoryId,
+        isPersonal: evidence !== null,
+        // Deferred, because it searches the history and most candidates are never shown.
+        getReason: () => buildReason(model, profile, item, evidence),
+      };
+    });
+  };
+}
