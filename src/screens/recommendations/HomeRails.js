@@ -1,4 +1,69 @@
-// SCAFFOLD
+// Everything on Home below the shortcut tiles.
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryState } from '@/components';
+import { useRecentlyViewed } from '@/hooks/useRecentlyViewed';
+import { useRecommendations } from '@/hooks/useRecommendations';
+import { ClearHistorySheet } from './ClearHistorySheet';
+import { ProductRail, ProductRailSkeleton } from './ProductRail';
+import { SurveyOfferCard } from './SurveyOfferCard';
+import { useRecommendationCards } from './useRecommendationCards';
+
+function RecommendedRail({ lists }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { title, cards } = useRecommendationCards(lists);
+  const action = { label: t('viewAll'), onPress: () => navigation.navigate('Recommendations') };
+  // The key resets the scroll position when Popular becomes the shopper's own list.
+  return <ProductRail key={lists.isPersonal} title={title} action={action} cards={cards} />;
+}
+
+function OnlineRail({ products }) {
+  const { t } = useTranslation('recommendations');
+  const navigation = useNavigation();
+  return (
+    <ProductRail
+      title={t('online')}
+      action={{
+        label: t('common:viewAll'),
+        onPress: () => navigation.navigate('Shop', { line: 'online' }),
+      }}
+      cards={products.map((product) => ({ product }))}
+    />
+  );
+}
+
+function RecentlyViewedRail({ listedProducts }) {
+  const { t } = useTranslation('recommendations');
+  const products = useRecentlyViewed(listedProducts);
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <>
+      <ProductRail
+        title={t('recentlyViewed')}
+        action={{ label: t('common:clear'), onPress: () => setIsConfirming(true) }}
+        cards={products.map((product) => ({ product }))}
+      />
+      {isConfirming && <ClearHistorySheet onClose={() => setIsConfirming(false)} />}
+    </>
+  );
+}
+
 export function HomeRails() {
-  return null;
+  const query = useRecommendations();
+  return (
+    <>
+      <SurveyOfferCard />
+      <QueryState query={query} skeleton={<ProductRailSkeleton />}>
+        {(lists) => (
+          <>
+            <RecommendedRail lists={lists} />
+            <OnlineRail products={lists.onlineProducts} />
+            <RecentlyViewedRail listedProducts={lists.viewedProducts} />
+          </>
+        )}
+      </QueryState>
+    </>
+  );
 }
