@@ -1,4 +1,5 @@
 import { object } from 'yup';
+import { publishPendingDays } from './scheduleTransaction.js';
 
 export const callables = {
   // The app's clock offset, its connectivity probe and the optional services, in one call.
@@ -11,4 +12,8 @@ export const callables = {
       isMediaEnabled: mediaStorage !== null,
     }),
   },
+};
+
+export const jobs = {
+  publishPendingDays: { schedule: '* * * * *', run: publishPendingDays },
 };

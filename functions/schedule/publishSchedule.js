@@ -11,6 +11,7 @@ const PUBLISHED_SLOT_FIELDS = [
   'livePrice',
   'companions',
   'videoUrl',
+  'revision',
 ];
 
 // The transaction keeps a slower publisher from overwriting the day with older data.

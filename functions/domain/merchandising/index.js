@@ -1,2 +1,7 @@
 export * from './carriers.js';
+export * from './catalogueSchemas.js';
+export * from './fulfilment.js';
+export * from './promotionSchemas.js';
+export * from './scheduleGaps.js';
 export * from './slotSales.js';
+export * from './slotSchemas.js';

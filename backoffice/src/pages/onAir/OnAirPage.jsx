@@ -1,0 +1,88 @@
+// The current show, what comes next, what needs attention, and recent sales.
+import { Grid, Group, Text } from '@mantine/core';
+import {
+  addDaysToKey,
+  findLiveSlot,
+  findScheduleGaps,
+  getDayKey,
+  SCHEDULE_FUTURE_DAYS,
+} from '@showcart/domain';
+import { range } from 'es-toolkit';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../appModules.js';
+import { Page, ProductLabel, QueryState, Section } from '../../components/index.js';
+import { useSchedule } from '../../hooks/useSchedule.js';
+import { useNow } from '../../hooks/useServerStatus.js';
+import { formatClockPeriod, getDayPeriod } from '../schedule/week.js';
+import { AttentionList } from './AttentionList.jsx';
+import { LiveShow, NoLiveShow } from './LiveShow.jsx';
+import { SalesChart } from './SalesChart.jsx';
+
+const NEXT_SHOW_COUNT = 5;
+
+function NextShows({ slots, productsById, now }) {
+  const { t } = useTranslation('onAir');
+  const { formatRelativeDay, formatWon } = useFormat();
+  const nextSlots = slots.filter((slot) => slot.startAt > now).slice(0, NEXT_SHOW_COUNT);
+  return (
+    <Section title={t('next.title')} h="100%">
+      {nextSlots.length === 0 && <Text c="dimmed">{t('next.empty')}</Text>}
+      {nextSlots.map((slot) => (
+        <Group key={slot.id} justify="space-between" wrap="nowrap" gap={8}>
+          <ProductLabel
+            product={productsById[slot.productId]}
+            detail={`${formatRelativeDay(slot.startAt, getDayKey(now))} ${formatClockPeriod(slot)}`}
+          />
+          <Text size="sm" fw={600} flex="none">
+            {formatWon(slot.livePrice ?? productsById[slot.productId].basePrice)}
+          </Text>
+        </Group>
+      ))}
+    </Section>
+  );
+}
+
+function Dashboard({ schedule, now, windowEndAt }) {
+  const liveSlot = findLiveSlot(schedule.slots, now);
+  const gaps = findScheduleGaps(schedule.slots, { startAt: now, endAt: windowEndAt });
+  return (
+    <Grid>
+      <Grid.Col span={{ base: 12, lg: 8 }}>
+        {liveSlot ? <LiveShow slot={liveSlot} now={now} /> : <NoLiveShow />}
+      </Grid.Col>
+      <Grid.Col span={{ base: 12, lg: 4 }}>
+        <AttentionList gaps={gaps} now={now} />
+      </Grid.Col>
+      <Grid.Col span={{ base: 12, lg: 8 }}>
+        <SalesChart {...schedule} now={now} />
+      </Grid.Col>
+      <Grid.Col span={{ base: 12, lg: 4 }}>
+        <NextShows {...schedule} now={now} />
+      </Grid.Col>
+    </Grid>
+  );
+}
+
+export function OnAirPage() {
+  const { t } = useTranslation('shell');
+  const { formatDate } = useFormat();
+  const now = useNow();
+  // From yesterday, for the chart, to the last day that shoppers can see.
+  const dayKeys = range(-1, SCHEDULE_FUTURE_DAYS + 1).map((offset) =>
+    addDaysToKey(getDayKey(now), offset),
+  );
+  const query = useSchedule(dayKeys);
+  return (
+    <Page title={t('pages.onAir')} subtitle={`${formatDate(now, 'dateTime')} · ${t('koreaTime')}`}>
+      <QueryState query={query} skeletonRowCount={8}>
+        {(schedule) => (
+          <Dashboard
+            schedule={schedule}
+            now={now}
+            windowEndAt={getDayPeriod(dayKeys.at(-1)).endAt}
+          />
+        )}
+      </QueryState>
+    </Page>
+  );
+}

@@ -1,0 +1,122 @@
+// One page of orders, with a selection that can span pages.
+import { Anchor, Checkbox, Text } from '@mantine/core';
+import { formatPhone } from '@showcart/domain';
+import { differenceBy, sumBy, unionBy } from 'es-toolkit';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { IoCubeOutline } from 'react-icons/io5';
+import { useFormat } from '../../appModules.js';
+import { EmptyState, PagedTable, ProductLabel } from '../../components/index.js';
+import { usePagedQuery } from '../../hooks/useSourceQuery.js';
+import { OrderPanel } from './OrderPanel.jsx';
+import { OrderStatus } from './OrderStatus.jsx';
+import { SelectionBar } from './SelectionBar.jsx';
+
+const getId = (order) => order.id;
+
+function useDetailColumns(onOpenOrder) {
+  const { t } = useTranslation('orders');
+  const { formatDate, formatWon } = useFormat();
+
+  function renderNumber({ id, orderNumber, createdAt }) {
+    return (
+      <>
+        <Anchor component="button" size="sm" fw={600} onClick={() => onOpenOrder(id)}>
+          {orderNumber}
+        </Anchor>
+        <Text size="xs" c="dimmed">
+          {formatDate(createdAt, 'dateTime')}
+        </Text>
+      </>
+    );
+  }
+
+  function renderItems({ items }) {
+    const quantity = sumBy(items, (item) => item.quantity);
+    const detail = t(items.length > 1 ? 'quantityWithOthers' : 'quantity', {
+      quantity,
+      otherCount: items.length - 1,
+    });
+    return <ProductLabel product={items[0].product} detail={detail} />;
+  }
+
+  function renderRecipient({ recipient, isGift }) {
+    if (!recipient) return t('deletedAccount');
+    return (
+      <>
+        {isGift ? `${recipient.name} · ${t('gift')}` : recipient.name}
+        <Text size="xs" c="dimmed">
+          {formatPhone(recipient.phone)}
+        </Text>
+      </>
+    );
+  }
+
+  return [
+    { header: t('order'), renderCell: renderNumber },
+    { header: t('items'), renderCell: renderItems },
+    { header: t('recipient'), renderCell: renderRecipient },
+    { header: t('shell:status'), renderCell: (order) => <OrderStatus order={order} /> },
+    {
+      header: t('common:price.total'),
+      align: 'right',
+      renderCell: ({ total }) => <b>{formatWon(total)}</b>,
+    },
+  ];
+}
+
+export function OrderTable({ source, emptyKey }) {
+  const { t } = useTranslation('orders');
+  const query = usePagedQuery(source);
+  const [selection, setSelection] = useState([]);
+  const [openOrderId, setOpenOrderId] = useState(null);
+  const detailColumns = useDetailColumns(setOpenOrderId);
+
+  const pageOrders = query.data ?? [];
+  const selectedIds = new Set(selection.map(getId));
+  const selectedPageOrders = pageOrders.filter((order) => selectedIds.has(order.id));
+  // The page's copies are current, so they take precedence over those stored at selection.
+  const selectedOrders = unionBy(selectedPageOrders, selection, getId);
+
+  function renderCheckbox(label, orders) {
+    const selectedCount = orders.filter((order) => selectedIds.has(order.id)).length;
+    const isChecked = selectedCount > 0 && selectedCount === orders.length;
+    const combine = isChecked ? differenceBy : unionBy;
+    return (
+      <Checkbox
+        aria-label={label}
+        checked={isChecked}
+        indeterminate={selectedCount > 0 && !isChecked}
+        onChange={() => setSelection(combine(selection, orders, getId))}
+      />
+    );
+  }
+
+  const selectionColumn = {
+    header: renderCheckbox(t('selection.page'), pageOrders),
+    width: 44,
+    renderCell: (order) =>
+      renderCheckbox(t('selection.order', { number: order.orderNumber }), [order]),
+  };
+  return (
+    <>
+      <PagedTable
+        label={t('shell:pages.orders')}
+        query={query}
+        minWidth={860}
+        columns={[selectionColumn, ...detailColumns]}
+        emptyState={
+          <EmptyState
+            icon={IoCubeOutline}
+            title={t(`${emptyKey}.title`)}
+            message={t(`${emptyKey}.message`)}
+          />
+        }
+      />
+      {selectedOrders.length > 0 && (
+        <SelectionBar source={source} orders={selectedOrders} onChange={setSelection} />
+      )}
+      {openOrderId && <OrderPanel orderId={openOrderId} onClose={() => setOpenOrderId(null)} />}
+    </>
+  );
+}

@@ -1,0 +1,49 @@
+// The moves that an operator makes on orders, and their inputs.
+import { object, string } from 'yup';
+import { idField } from '../common/fields.js';
+import { canTransitionOrder } from '../orders/status.js';
+import { CARRIER_IDS } from './carriers.js';
+import { createChoiceField, createListField } from './fields.js';
+
+export const MAX_ORDERS_PER_MOVE = 50;
+
+export const OPERATOR_TARGET_STATUSES = ['preparing', 'shipped', 'delivered'];
+
+/** Lists the transitions to `toStatus`, or none. Shipping a paid order passes through preparing. */
+export function listFulfilmentSteps(fromStatus, toStatus) {
+  if (fromStatus === 'paid' && toStatus === 'shipped') return ['preparing', 'shipped'];
+  return canTransitionOrder(fromStatus, toStatus) ? [toStatus] : [];
+}
+
+/** Returns the stored spelling of an order number, or null if `text` is not one. */
+export function normalizeOrderNumber(text) {
+  const compactText = text
+    .normalize('NFKC')
+    .replace(/[\s#-]/g, '')
+    .toUpperCase();
+  return (
+    compactText
+      .match(/^(\d{6})([A-Z0-9]{4})([A-Z0-9]{4})$/)
+      ?.slice(1)
+      .join('-') ?? null
+  );
+}
+
+export const trackingNumberField = string()
+  .transform((text) => text?.normalize?.('NFKC').replace(/[\s-]/g, '').toUpperCase() ?? text)
+  .required('validation:required')
+  .matches(/^[A-Z]{0,4}\d{6,20}[A-Z]{0,4}$/, 'orders:validation.trackingNumber');
+
+export const orderShipmentSchema = object({
+  carrier: createChoiceField(CARRIER_IDS),
+  trackingNumber: trackingNumberField,
+});
+
+export const shipmentCorrectionSchema = object({ orderId: idField, shipment: orderShipmentSchema });
+
+export const orderMoveSchema = object({
+  status: createChoiceField(OPERATOR_TARGET_STATUSES),
+  orders: createListField(object({ orderId: idField }), MAX_ORDERS_PER_MOVE)
+    .min(1)
+    .when('status', { is: 'shipped', then: (orders) => orders.of(shipmentCorrectionSchema) }),
+});
