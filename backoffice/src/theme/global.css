@@ -60,3 +60,7 @@ body {
   min-width: max-content;
   letter-spacing: 0;
 }
+
+:root .mantine-NavLink-root:hover {
+  background: var(--sc-background);
+}

@@ -95,7 +95,9 @@ export function OrderPanel({ orderId, onClose }) {
   );
   return (
     <SidePanel title={order?.orderNumber ?? t('order')} footer={footer} onClose={onClose}>
-      <QueryState query={query}>{() => <OrderDetails order={order} />}</QueryState>
+      <QueryState query={query}>
+        {() => (order ? <OrderDetails order={order} /> : t('errors:NOT_FOUND'))}
+      </QueryState>
       {isCancelling && <CancelDialog order={order} onClose={cancellation.close} />}
       {isCorrecting && <CorrectionPanel order={order} onClose={correction.close} />}
     </SidePanel>

@@ -8,7 +8,6 @@ import { IoCubeOutline } from 'react-icons/io5';
 import { useFormat } from '../../appModules.js';
 import { EmptyState, PagedTable, ProductLabel } from '../../components/index.js';
 import { usePagedQuery } from '../../hooks/useSourceQuery.js';
-import { OrderPanel } from './OrderPanel.jsx';
 import { OrderStatus } from './OrderStatus.jsx';
 import { SelectionBar } from './SelectionBar.jsx';
 
@@ -65,12 +64,11 @@ function useDetailColumns(onOpenOrder) {
   ];
 }
 
-export function OrderTable({ source, emptyKey }) {
+export function OrderTable({ source, emptyKey, onOpenOrder }) {
   const { t } = useTranslation('orders');
   const query = usePagedQuery(source);
   const [selection, setSelection] = useState([]);
-  const [openOrderId, setOpenOrderId] = useState(null);
-  const detailColumns = useDetailColumns(setOpenOrderId);
+  const detailColumns = useDetailColumns(onOpenOrder);
 
   const pageOrders = query.data ?? [];
   const selectedIds = new Set(selection.map(getId));
@@ -116,7 +114,6 @@ export function OrderTable({ source, emptyKey }) {
       {selectedOrders.length > 0 && (
         <SelectionBar source={source} orders={selectedOrders} onChange={setSelection} />
       )}
-      {openOrderId && <OrderPanel orderId={openOrderId} onClose={() => setOpenOrderId(null)} />}
     </>
   );
 }

@@ -10,6 +10,7 @@ import { FilterPills, HeaderButton, Page, SearchInput, Section } from '../../com
 import { useSearchText } from '../../hooks/useSearchText.js';
 import { getOrdersSource, ORDER_FILTERS } from '../../services/orders.js';
 import { ImportTrackingDialog } from './ImportTrackingDialog.jsx';
+import { OrderPanel } from './OrderPanel.jsx';
 import { OrderTable } from './OrderTable.jsx';
 import { usePackingListExport } from './usePackingListExport.js';
 
@@ -20,6 +21,7 @@ export function OrdersPage() {
   const [searchParams, setSearchParams] = useSearchParams();
   const [typedText, setTypedText] = useState('');
   const [dayKey, setDayKey] = useState('');
+  const [openOrderId, setOpenOrderId] = useState(searchParams.get('order'));
   const [isImporting, trackingImport] = useDisclosure();
   const exportAction = usePackingListExport();
 
@@ -75,9 +77,11 @@ export function OrdersPage() {
         <OrderTable
           key={hashKey([source])}
           source={source}
+          onOpenOrder={setOpenOrderId}
           emptyKey={searchText ? 'noMatch' : 'empty'}
         />
       </Section>
+      {openOrderId && <OrderPanel orderId={openOrderId} onClose={() => setOpenOrderId(null)} />}
       {isImporting && <ImportTrackingDialog onClose={trackingImport.close} />}
     </Page>
   );

@@ -1,0 +1,31 @@
+// Opens and drives the back office in a browser page.
+import { getAddresses } from '../../../dev/stack/environment.js';
+import { signInAs } from './app.js';
+
+const DESKTOP_VIEWPORT = { width: 1400, height: 860 };
+
+/** Opens the back office at `path`, signed in if `user` is given. */
+export async function openBackOffice(page, { server, user, path = '' } = {}) {
+  await page.setViewportSize(DESKTOP_VIEWPORT);
+  await page.goto(new URL(path, getAddresses().urls.backoffice).href);
+  if (user) await signInAs(page, server, user);
+}
+
+export function openOfficePage(page, name) {
+  return page.getByRole('navigation').getByRole('link', { name }).click();
+}
+
+export function getField(scope, label) {
+  return scope.getByLabel(label, { exact: true }).and(scope.locator('input, textarea'));
+}
+
+export async function chooseOption(page, label, optionName) {
+  await getField(page, label).click();
+  await page.getByRole('option', { name: optionName }).click();
+}
+
+/** Chooses a CSV file with `lines` in the open dialog. */
+export function uploadCsv(page, name, lines) {
+  const file = { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
+  return page.getByRole('dialog').locator('input[type=file]').setInputFiles(file);
+}
