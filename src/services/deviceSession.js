@@ -6,7 +6,7 @@ import {
   removePersonalValues,
   writeStoredValue,
 } from './deviceStorage';
-import { persistOptions, removePersonalQueries } from './queryPersistence';
+import { removePersonalQueries } from './queryPersistence';
 
 /** Holds `{ userId, isBiometricEnabled, isBiometricOfferDue, biometricFailureCount }`. */
 export const DEVICE_SESSION_KEY = 'deviceSession';
@@ -33,8 +33,6 @@ async function unlockPersonalValues(queryClient) {
 async function removePersonalData({ biometricStore, mediaPicker, queryClient }) {
   await removePersonalValues();
   await writeStoredValue(LOCKED_VALUES_KEY, null);
-  // The persister's next write is throttled, and the app may be closed before it.
-  await persistOptions.persister.removeClient();
   removePersonalQueries(queryClient);
   await biometricStore.removeToken();
   mediaPicker.deleteAllFiles();
