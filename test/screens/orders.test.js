@@ -1,4 +1,5 @@
 import { ErrorCode, PAGE_SIZE, ShopError, toProductSummary } from '@showcart/domain';
+import { onlineManager } from '@tanstack/react-query';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { navigationRef } from '@/navigation/navigationRef';
@@ -76,6 +77,8 @@ async function loadSecondPage() {
   await waitFor(() => expect(listLoadedIds().length).toBeGreaterThan(PAGE_SIZE));
 }
 
+afterEach(() => act(() => onlineManager.setOnline(true)));
+
 test.each([
   ['In progress', ['order-0', 'order-1']],
   ['Delivered', ['order-2']],
@@ -109,6 +112,16 @@ test('an order on the second page leaves a filter when its status changes', asyn
   await writeOrder(backend, 'order-22', { status: 'cancelled' });
 
   await waitFor(() => expect(listLoadedIds()).toEqual(expectedIds));
+});
+
+test('a listed order opens offline, with Cancel order disabled', async () => {
+  await openOrders([{}]);
+  const orderTotal = await screen.findByText('₩44,000');
+  await act(async () => onlineManager.setOnline(false));
+
+  fireEvent.press(orderTotal);
+
+  expect(await screen.findByLabelText('Cancel order')).toBeDisabled();
 });
 
 test('Cancel order disappears when the order ships', async () => {
