@@ -19,6 +19,13 @@ function assertAttachable(upload, userId) {
   }
 }
 
+function findRefusalReason(upload, earlierUploads, now) {
+  // The cleanup job may be deleting an expired upload at this moment.
+  if (upload.deleteAt <= now) return 'expired';
+  if (earlierUploads.some(({ id }) => id === upload.id)) return 'duplicate';
+  return findMediaViolation(upload, earlierUploads);
+}
+
 async function assertObjectMatches(mediaStorage, upload) {
   const object = await mediaStorage.inspectObject(getPrivateKey(upload.id), MAGIC_NUMBER_LENGTH);
   const isMatch =
@@ -35,9 +42,7 @@ export async function verifyUploads(context, userId, mediaUrls) {
   const uploads = await readUploadsByUrl(context.db, mediaUrls);
   uploads.forEach((upload, index) => {
     assertAttachable(upload, userId);
-    // The cleanup job may be deleting an expired upload at this moment.
-    const isExpired = upload.deleteAt <= context.getNow();
-    const reason = isExpired ? 'expired' : findMediaViolation(upload, uploads.slice(0, index));
+    const reason = findRefusalReason(upload, uploads.slice(0, index), context.getNow());
     if (reason) throw new ShopError(ErrorCode.MEDIA_REJECTED, { reason });
   });
   await Promise.all(uploads.map((upload) => assertObjectMatches(mediaStorage, upload)));

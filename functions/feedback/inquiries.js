@@ -37,11 +37,9 @@ export async function createInquiry(context, { userId, user }, request) {
   if (await readDocument(inquiryRef)) return { inquiryId };
 
   await enforceRateLimit(context, INQUIRY_RATE_LIMIT, userId);
-  const [product, orderNumber, uploads] = await Promise.all([
-    requireDocument(db.collection('products').doc(request.productId)),
-    readOrderNumber(db, userId, request),
-    verifyUploads(context, userId, request.mediaUrls),
-  ]);
+  const product = await requireDocument(db.collection('products').doc(request.productId));
+  const orderNumber = await readOrderNumber(db, userId, request);
+  const uploads = await verifyUploads(context, userId, request.mediaUrls);
 
   await db.runTransaction(async (transaction) => {
     if (await readDocument(inquiryRef, transaction)) return;
@@ -69,9 +67,9 @@ export async function createInquiry(context, { userId, user }, request) {
 export async function answerInquiry(context, caller, { inquiryId, answer, revision }) {
   const { db } = context;
   const inquiryRef = getInquiriesCollection(db).doc(inquiryId);
-  await db.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const inquiry = await requireDocument(inquiryRef, transaction);
-    if (inquiry.answer === answer) return;
+    if (inquiry.answer === answer) return { activity: null };
     if (inquiry.revision !== revision) throw new ShopError(ErrorCode.STALE_EDIT);
     const author = await readDocument(getUserRef(db, inquiry.userId), transaction);
     transaction.update(inquiryRef, {
@@ -86,5 +84,7 @@ export async function answerInquiry(context, caller, { inquiryId, answer, revisi
       subjectId: inquiryId,
       values: { product: inquiry.product },
     });
+    // The answer may name the shopper, and the activity log outlives their account.
+    return { activity: { subject: inquiry.product.name } };
   });
 }

@@ -8,6 +8,7 @@ import {
   maskAuthorName,
   ShopError,
 } from '../domain/index.js';
+import { listChanges } from '../operator/activity.js';
 import { attachUploads, publishUploads, unpublishUploads, verifyUploads } from './attachments.js';
 import { deleteUploads } from './deleteUploads.js';
 import { addPublicReview, removePublicReview } from './publicReview.js';
@@ -90,11 +91,14 @@ export async function setReviewHidden(context, caller, { reviewId, isHidden }) {
   if (isHidden) await unpublishUploads(context, uploads);
   else await publishUploads(context, uploads);
 
-  await db.runTransaction(async (transaction) => {
+  return db.runTransaction(async (transaction) => {
     const record = await requireDocument(recordRef, transaction);
-    if (record.isHidden === isHidden) return;
+    if (record.isHidden === isHidden) return { activity: null };
     transaction.update(recordRef, { isHidden });
     if (isHidden) removePublicReview(db, transaction, record);
     else addPublicReview(db, transaction, record);
+    return {
+      activity: { subject: record.product.name, changes: listChanges(record, { isHidden }) },
+    };
   });
 }

@@ -63,10 +63,10 @@ export async function createMediaUpload(context, { userId }, file) {
 
 export async function createProductImageUpload(context, caller, file) {
   const key = `public/products/${randomUUID()}.${PRODUCT_IMAGE_EXTENSIONS.get(file.contentType)}`;
-  return signUpload(requireMediaStorage(context), key, file);
+  return { ...(await signUpload(requireMediaStorage(context), key, file)), activity: null };
 }
 
-/** Signs the caller's own uploads and, for an operator, posted ones. Any other URL gives null. */
+/** Signs the caller's own uploads and, for an operator, posted ones. Other URLs stay unsigned. */
 export async function signMediaUrls(context, { userId }, { mediaUrls }) {
   const { db } = context;
   const mediaStorage = requireMediaStorage(context);
@@ -78,8 +78,10 @@ export async function signMediaUrls(context, { userId }, { mediaUrls }) {
 
   const canRead = (upload) => upload.userId === userId || (operator && upload.postId !== null);
   const signedUrls = await Promise.all(
-    uploads.map((upload) =>
-      upload && canRead(upload) ? mediaStorage.signDownloadUrl(getPrivateKey(upload.id)) : null,
+    uploads.map((upload, index) =>
+      upload && canRead(upload)
+        ? mediaStorage.signDownloadUrl(getPrivateKey(upload.id))
+        : mediaUrls[index],
     ),
   );
   return { signedUrls };
