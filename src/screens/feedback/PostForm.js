@@ -1,0 +1,107 @@
+// The screen on which a review or an inquiry is written.
+import { countCharacters, ErrorCode, MAX_POST_LENGTH, MIN_POST_LENGTH } from '@showcart/domain';
+import { useTranslation } from 'react-i18next';
+import {
+  AppText,
+  Button,
+  ErrorNotice,
+  FormField,
+  Icon,
+  ListSkeleton,
+  Notice,
+  Row,
+  Screen,
+} from '@/components';
+import { useFormat } from '@/hooks/useFormat';
+import { useIsOnline } from '@/hooks/useIsOnline';
+import { usePostForm } from '@/hooks/usePostForm';
+import { useServerStatus } from '@/hooks/useServerStatus';
+import { useStoredValue } from '@/hooks/useStoredValue';
+import { AttachmentField } from './media/AttachmentField';
+
+function SubmitBar({ kind, form, media, picker, posting }) {
+  const { t } = useTranslation('feedback');
+  const { formatError } = useFormat();
+  const isOnline = useIsOnline();
+  const submitProps = { isLoading: posting.isPending, onPress: form.submitForm };
+
+  if (!media.uploadError) {
+    return (
+      <>
+        <ErrorNotice error={posting.error} />
+        <Button
+          label={t(media.isUploading ? 'upload.waiting' : `${kind}.submit`)}
+          disabled={!isOnline || media.isUploading || picker.isPicking}
+          {...submitProps}
+        />
+      </>
+    );
+  }
+  const isRateLimited = media.uploadError.code === ErrorCode.RATE_LIMITED;
+  const uploadMessage = t(isRateLimited ? 'upload.rateLimited' : 'upload.failedMessage');
+  return (
+    <>
+      <Notice tone="error" message={posting.error ? formatError(posting.error) : uploadMessage} />
+      <Row isWrapping>
+        <Button
+          variant="outline"
+          isFlexible
+          label={t('upload.postTextOnly')}
+          disabled={!isOnline}
+          {...submitProps}
+        />
+        <Button
+          isFlexible
+          label={t('common:retry')}
+          disabled={!isOnline || posting.isPending}
+          onPress={media.retryFailedUploads}
+        />
+      </Row>
+    </>
+  );
+}
+
+function DraftEditor({ kind, renderSubject, ...formOptions }) {
+  const { t } = useTranslation('feedback');
+  const post = usePostForm(formOptions);
+  const { form, media, picker, posting } = post;
+  const isMediaEnabled = useServerStatus().data?.isMediaEnabled;
+  const length = countCharacters(form.values.text.trim());
+  return (
+    <Screen title={t(`${kind}.formTitle`)} footer={<SubmitBar kind={kind} {...post} />}>
+      {renderSubject(form)}
+      <FormField
+        form={form}
+        name="text"
+        label={t(`${kind}.textLabel`)}
+        placeholder={t(`${kind}.placeholder`, { min: MIN_POST_LENGTH })}
+        hint={t('characterCount', { length, max: MAX_POST_LENGTH })}
+        readOnly={posting.isPending}
+        multiline
+      />
+      {(isMediaEnabled || media.attachments.length > 0) && (
+        <AttachmentField media={media} picker={picker} disabled={posting.isPending} />
+      )}
+      <Row>
+        <Icon name="lock-closed-outline" size={16} color="textSecondary" />
+        <AppText variant="caption" color="textSecondary" isFlexible>
+          {t(`${kind}.privacy`)}
+        </AppText>
+      </Row>
+    </Screen>
+  );
+}
+
+/** `kind` is "review" or "inquiry". Each list of `subjectIds` has a draft of its own. */
+export function PostForm({ kind, subjectIds, ...editorProps }) {
+  const { t } = useTranslation('feedback');
+  const draftKey = ['personal:draft', kind, ...subjectIds.filter(Boolean)].join(':');
+  const storedDraft = useStoredValue(draftKey);
+  return storedDraft.isLoaded ? (
+    <DraftEditor key={draftKey} kind={kind} storedDraft={storedDraft} {...editorProps} />
+  ) : (
+    <Screen title={t(`${kind}.formTitle`)}>
+      <ListSkeleton />
+    </Screen>
+  );
+}
