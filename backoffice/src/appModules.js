@@ -7,6 +7,7 @@ export {
   getProductSource,
   getScheduleDaySource,
 } from '../../src/services/catalogue.js';
+export { buildSignedUrlsQuery } from '../../src/services/media.js';
 export { createQueryCache } from '../../src/services/queryCache.js';
 export { fetchServerStatus } from '../../src/services/serverStatus.js';
 export { darkColors, lightColors, shadows } from '../../src/theme/colors.js';

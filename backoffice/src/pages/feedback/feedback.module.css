@@ -1,0 +1,4 @@
+.postText {
+  white-space: pre-line;
+  overflow-wrap: anywhere;
+}
