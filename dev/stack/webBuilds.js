@@ -51,7 +51,6 @@ async function isOutdated(indexPath, sources) {
 export async function serveWebBuild(name) {
   const { command, outputDirectory, sources } = WEB_BUILDS[name];
   const root = path.join(ROOT_DIRECTORY, outputDirectory);
-  if (name === 'backoffice' && !getModifiedTime('dev/backoffice/index.html')) return; // SCAFFOLD
   if (await isOutdated(path.join(root, 'index.html'), sources)) await runCommand(command);
 
   const { host, ports } = getAddresses();
