@@ -24,7 +24,11 @@ export function App({ adapters }) {
                 <ScheduleProvider>
                   <SessionProvider>
                     <ErrorBoundary>
-                      {(areFontsLoaded || fontError) && <RootNavigator />}
+                      {(initialState) =>
+                        (areFontsLoaded || fontError) && (
+                          <RootNavigator initialState={initialState} />
+                        )
+                      }
                     </ErrorBoundary>
                   </SessionProvider>
                 </ScheduleProvider>

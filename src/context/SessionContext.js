@@ -28,10 +28,11 @@ export function SessionProvider({ children }) {
     let changeQueue = Promise.resolve();
 
     async function applyUserId(nextUserId) {
+      const dependencies = { biometricStore, mediaPicker, queryClient };
+      const change = { userId: nextUserId, isColdStart: previousUserId === undefined };
       try {
-        const dependencies = { biometricStore, mediaPicker, queryClient };
-        const change = { userId: nextUserId, isColdStart: previousUserId === undefined };
-        await setDeviceSession(await reconcileDeviceSession(dependencies, change));
+        const nextDeviceSession = await reconcileDeviceSession(dependencies, change);
+        setDeviceSession(nextDeviceSession).catch(recordBackgroundError);
       } catch (storageError) {
         recordBackgroundError(storageError);
       }

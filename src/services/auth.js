@@ -63,5 +63,6 @@ export function createAuthService({ auth, authPersistence, backend, secureTokenU
     setSessionPersisted: (isPersisted) =>
       setPersistence(auth, isPersisted ? authPersistence : inMemoryPersistence),
     signOut: () => signOut(auth),
+    requestDeletion: (proof) => backend.callFunction('requestDeletion', proof),
   };
 }

@@ -31,11 +31,15 @@ async function unlockPersonalValues(queryClient) {
 }
 
 async function removePersonalData({ biometricStore, mediaPicker, queryClient }) {
-  await removePersonalValues();
-  await writeStoredValue(LOCKED_VALUES_KEY, null);
-  removePersonalQueries(queryClient);
-  await biometricStore.removeToken();
-  mediaPicker.deleteAllFiles();
+  try {
+    await removePersonalValues();
+    await writeStoredValue(LOCKED_VALUES_KEY, null);
+    await biometricStore.removeToken();
+    mediaPicker.deleteAllFiles();
+  } finally {
+    // Last, because a screen that renders before the session changes would fetch them again.
+    removePersonalQueries(queryClient);
+  }
 }
 
 /** Brings the device's data in line with `userId`, and resolves to the record to store. */

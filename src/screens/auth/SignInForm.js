@@ -14,9 +14,9 @@ import { useCodeSignIn } from '@/hooks/useCodeSignIn';
 import { useForm } from '@/hooks/useForm';
 import { useServerStatus } from '@/hooks/useServerStatus';
 import { CodeForm } from './CodeForm';
-import { FormIntro } from './FormIntro';
 import { LegalLinks } from './LegalLinks';
 import { ProviderButton } from './ProviderButton';
+import { ScreenIntro } from './ScreenIntro';
 
 const NOTICE_TONES = new Map([
   ['deleted', 'primary'],
@@ -45,7 +45,7 @@ export function SignInForm({ initialNotice }) {
   if (sentCode) {
     return (
       <>
-        <FormIntro
+        <ScreenIntro
           icon={isEmailDestination(sentCode.destination) ? 'mail-unread' : 'chatbubble-ellipses'}
           title={t('code.title')}
         />
@@ -63,7 +63,7 @@ export function SignInForm({ initialNotice }) {
           message={t(`notice.${notice}`, { days: PURGE_DELAY_DAYS })}
         />
       )}
-      <FormIntro icon="tv" title={t('welcome')} message={t('intro')} />
+      <ScreenIntro title={t('welcome')} message={t('intro')} />
       {isLocked && (
         <Button
           variant="tinted"

@@ -4,7 +4,7 @@ import { getButton } from './app.js';
 
 export { readSignInCode };
 
-function getCodeField(page) {
+export function getCodeField(page) {
   return page.getByRole('textbox', { name: 'Six-digit code' });
 }
 

@@ -1,0 +1,51 @@
+// The inbox and its unread marks.
+import { useEffect } from 'react';
+import { useAdapters } from '@/context/AdaptersContext';
+import { useSession } from '@/context/SessionContext';
+import { recordBackgroundError } from '@/services/diagnostics';
+import {
+  getInboxSource,
+  markAllMessagesRead,
+  markMessagesRead,
+  UNREAD_FILTER,
+} from '@/services/inbox';
+import { useAction } from './useAction';
+import { useLivePagedQuery } from './useLivePagedQuery';
+import { useOwnCollection } from './useOwnCollection';
+
+export const MAX_EXACT_UNREAD_COUNT = 9;
+
+export function useInbox() {
+  return useLivePagedQuery(getInboxSource(useSession().userId));
+}
+
+/** Counts to one above MAX_EXACT_UNREAD_COUNT, which bounds the reads. */
+export function useUnreadCount() {
+  const constraints = { where: [UNREAD_FILTER], limit: MAX_EXACT_UNREAD_COUNT + 1 };
+  return useOwnCollection('inbox', constraints).data?.length ?? 0;
+}
+
+export function useUnreadAnswers() {
+  const where = [UNREAD_FILTER, ['type', '==', 'inquiryAnswered']];
+  return useOwnCollection('inbox', { where }).data ?? [];
+}
+
+export function useInboxActions() {
+  const { backend } = useAdapters();
+  const { userId } = useSession();
+  return {
+    markRead: (message) =>
+      markMessagesRead(backend, userId, [message]).catch(recordBackgroundError),
+    markAllAction: useAction(() => markAllMessagesRead(backend, userId)),
+  };
+}
+
+/** For the screen that shows an inquiry: its answer counts as read, however it was reached. */
+export function useMarkAnswerRead(inquiryId) {
+  const { backend } = useAdapters();
+  const { userId } = useSession();
+  const id = useUnreadAnswers().find(({ subjectId }) => subjectId === inquiryId)?.id;
+  useEffect(() => {
+    if (id) markMessagesRead(backend, userId, [{ id }]).catch(recordBackgroundError);
+  }, [backend, userId, id]);
+}
