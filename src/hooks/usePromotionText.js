@@ -3,6 +3,12 @@ import { MIN_INSTALMENT_AMOUNT } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from './useFormat';
 
+const NO_BREAK_SPACE = '\u00a0';
+
+function preventLineBreaks(text) {
+  return text.replace(/ /g, NO_BREAK_SPACE);
+}
+
 export function usePromotionText() {
   const { t } = useTranslation('coupons');
   const { formatWon, formatLastValidDay } = useFormat();
@@ -14,7 +20,8 @@ export function usePromotionText() {
       t('terms.validTo', { day: formatLastValidDay(validTo) }),
     ]
       .filter(Boolean)
-      .join(' · ');
+      .map(preventLineBreaks)
+      .join(`${NO_BREAK_SPACE}· `);
   }
 
   function formatCouponValue({ type, value, maxDiscount }) {

@@ -5,30 +5,27 @@ import { ISSUERS } from '../pricing/cardDiscounts.js';
 import { calculateCouponDiscount } from '../pricing/coupons.js';
 import { APP_DISCOUNT_PERCENT } from '../pricing/priceOrder.js';
 
-function isObtainable(offer) {
-  return offer.isOwned || offer.remainingCount > 0;
-}
-
 /**
- * Returns the unexpired, unused `coupons`, each with `isOwned` and `remainingCount`. An owned one
+ * Returns the unexpired, unused `coupons`, each with `isOwned` and `isObtainable`. An owned one
  * has the terms that it was downloaded with. Those that are all claimed come last.
  */
 export function listCouponOffers({ coupons, userCoupons, now }) {
   return coupons
     .map((coupon) => {
       const userCoupon = userCoupons.find(({ id }) => id === coupon.id);
-      const remainingCount = coupon.totalQuantity - coupon.issuedCount;
-      return { ...coupon, ...userCoupon, isOwned: Boolean(userCoupon), remainingCount };
+      const isOwned = Boolean(userCoupon);
+      const isObtainable = isOwned || coupon.issuedCount < coupon.totalQuantity;
+      return { ...coupon, ...userCoupon, isOwned, isObtainable };
     })
     .filter((offer) => now < offer.validTo && offer.state !== 'used')
-    .sort((first, second) => Number(isObtainable(second)) - Number(isObtainable(first)));
+    .sort((first, second) => Number(second.isObtainable) - Number(first.isObtainable));
 }
 
 /** Sorts `offers` by what each would take off `subtotal`, largest first. */
 export function rankCouponOffers(offers, subtotal) {
   const baseAmount = subtotal - applyPercent(subtotal, APP_DISCOUNT_PERCENT);
   function calculateSaving(offer) {
-    const isUsable = isObtainable(offer) && subtotal >= offer.minSpend;
+    const isUsable = offer.isObtainable && subtotal >= offer.minSpend;
     return isUsable ? calculateCouponDiscount(offer, baseAmount) : 0;
   }
   return [...offers].sort((first, second) => calculateSaving(second) - calculateSaving(first));

@@ -42,6 +42,7 @@ export function DownloadRow({ offer, children }) {
       accessibilityHint={formatCouponValue(offer)}
       isLoading={isPending}
       disabled={!isOnline}
+      style={styles.button}
       onPress={run}
     />
   );
@@ -54,5 +55,6 @@ export function DownloadRow({ offer, children }) {
 }
 
 const styles = StyleSheet.create({
+  button: { paddingHorizontal: 10 },
   result: { minHeight: sizes.touchTarget, alignItems: 'flex-start', justifyContent: 'center' },
 });

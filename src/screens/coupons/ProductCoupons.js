@@ -15,7 +15,9 @@ function OfferRow({ offer, subtotal }) {
   const { formatCouponValue, formatCouponConditions } = usePromotionText();
   const shortfall = offer.minSpend - subtotal;
   const subtitleLines = [formatCouponConditions(offer)];
-  if (shortfall > 0) subtitleLines.push(t('shortfall', { amount: formatWon(shortfall) }));
+  if (offer.isObtainable && shortfall > 0) {
+    subtitleLines.push(t('shortfall', { amount: formatWon(shortfall) }));
+  }
   return (
     <View role="group" aria-label={localizeField(offer, 'title')}>
       <DownloadRow offer={offer}>

@@ -3,6 +3,7 @@ import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText, Card, Divider } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
+import { ReviewButton } from '../feedback/ReviewButton';
 import { ProductLink } from '../shop/ProductLink';
 
 export function OrderItems({ order }) {
@@ -20,6 +21,7 @@ export function OrderItems({ order }) {
           >
             <AppText variant="button">{formatWon(item.unitPrice * item.quantity)}</AppText>
           </ProductLink>
+          <ReviewButton order={order} item={item} />
         </Fragment>
       ))}
     </Card>

@@ -38,7 +38,9 @@ function TimelineStep({ step, nextStep, isFirst }) {
     <Row role="listitem" accessible gap={spacing.md}>
       <View style={styles.track}>
         <Connector step={isFirst ? null : step} />
-        <Icon size={22} {...marker} />
+        <View style={styles.marker}>
+          <Icon size={22} {...marker} />
+        </View>
         <Connector step={nextStep} />
       </View>
       <Row isFlexible isSpread isWrapping style={styles.text}>
@@ -88,6 +90,8 @@ export function OrderTimeline({ order }) {
 
 const styles = StyleSheet.create({
   track: { alignSelf: 'stretch', alignItems: 'center' },
+  // The glyph has its own padding, which would leave a gap in the line.
+  marker: { marginVertical: -3 },
   connector: { flex: 1, width: 2 },
   text: { rowGap: 0, paddingVertical: spacing.sm },
 });
