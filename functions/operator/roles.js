@@ -1,21 +1,13 @@
 // Grants and revokes the operator role. No callable reaches these: they need project credentials.
+import { findOrCreateAccount } from '../auth/accounts.js';
 import { readQuery } from '../core/documents.js';
 
-async function findOrCreateUser(auth, email) {
-  try {
-    return await auth.getUserByEmail(email);
-  } catch (error) {
-    if (error.code !== 'auth/user-not-found') throw error;
-    return auth.createUser({ email, emailVerified: true });
-  }
-}
-
 /** `email` must be normalised. The person need not have signed in before. */
-export async function grantOperatorRole({ auth, db, getNow }, email) {
-  const { uid, emailVerified } = await findOrCreateUser(auth, email);
-  // Anyone can register an unverified account under another person's address.
-  if (!emailVerified) throw new Error(`${email} is unverified: sign in with a code first`);
-  await db.collection('operators').doc(uid).set({ email, grantedAt: getNow() });
+export async function grantOperatorRole(context, email) {
+  const user = await findOrCreateAccount(context, email);
+  if (user.deletionRequestedAt !== null)
+    throw new Error(`The account of ${email} is being deleted`);
+  await context.db.collection('operators').doc(user.id).set({ email, grantedAt: context.getNow() });
 }
 
 export async function revokeOperatorRole({ db }, email) {

@@ -1,10 +1,12 @@
 import { Button, Group, Modal, Stack, Text } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { useOverlay } from '../hooks/useOverlay.js';
 import { ErrorAlert } from './ErrorAlert.jsx';
 
 /** A centred modal that is open while mounted. It cannot be closed while `isBusy`. */
 export function Dialog({ title, size = 'md', isBusy = false, onClose, children }) {
   const { t } = useTranslation();
+  useOverlay(isBusy ? null : onClose);
   return (
     <Modal.Root
       opened
@@ -13,7 +15,7 @@ export function Dialog({ title, size = 'md', isBusy = false, onClose, children }
       radius="xl"
       padding={24}
       zIndex={250}
-      closeOnEscape={!isBusy}
+      closeOnEscape={false}
       closeOnClickOutside={false}
       onClose={onClose}
     >

@@ -64,7 +64,7 @@ export function FormPanel({
     </>
   );
   return (
-    <SidePanel footer={footer} closeOnEscape={!isConfirming} onClose={requestClose} {...panelProps}>
+    <SidePanel footer={footer} onClose={requestClose} {...panelProps}>
       <Stack component="form" id={formId} noValidate onSubmit={submitForm}>
         {children}
       </Stack>

@@ -1,12 +1,14 @@
 import { Drawer, Stack } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
+import { useOverlay } from '../hooks/useOverlay.js';
 import classes from './SidePanel.module.css';
 
 /** A drawer that is open while mounted. `footer` stays visible while the body scrolls. */
-export function SidePanel({ title, footer, size = 560, onClose, children, ...drawerProps }) {
+export function SidePanel({ title, footer, size = 560, onClose, children }) {
   const { t } = useTranslation();
+  useOverlay(onClose);
   return (
-    <Drawer.Root opened position="right" size={size} onClose={onClose} {...drawerProps}>
+    <Drawer.Root opened position="right" size={size} onClose={onClose} closeOnEscape={false}>
       <Drawer.Overlay backgroundOpacity={0.4} />
       <Drawer.Content classNames={{ content: classes.content }}>
         <Drawer.Header role="presentation" px={24}>

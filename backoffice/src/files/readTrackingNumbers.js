@@ -12,15 +12,20 @@ export const TRACKING_COLUMNS = {
   },
 };
 
+/** Undoes a spreadsheet's number formats. Excel saves a long number as 6.8E+11, losing digits. */
+function removeNumberFormat(text) {
+  const [, mantissa, exponent] = text.match(/^(\d(?:[.,]\d+)?)e\+?(\d{1,2})$/i) ?? [];
+  if (!mantissa) return text.replace(/\.00?$|[.,](?=\d{3}\b)/g, '');
+  const digits = mantissa.replace(/\D/, '');
+  if (digits.length !== Number(exponent) + 1) throw new FileFault('roundedNumber', { text });
+  return digits;
+}
+
 function parseShipment(cells, defaultCarrier) {
-  const { trackingNumber: text } = cells;
-  // Excel saves a long number as 6.8E+11, which has lost digits.
-  if (/^\d([.,]\d+)?e\+?\d{1,2}$/i.test(text)) throw new FileFault('roundedNumber', { text });
   const carrier = cells.carrier ? findCarrierId(cells.carrier) : defaultCarrier;
-  if (!carrier)
-    throw new FileFault(cells.carrier ? 'unknownCarrier' : 'missingCarrier', {
-      text: cells.carrier,
-    });
+  if (!cells.carrier && !carrier) throw new FileFault('missingCarrier');
+  if (!carrier) throw new FileFault('unknownCarrier', { text: cells.carrier });
+  const text = removeNumberFormat(cells.trackingNumber);
   return { carrier, trackingNumber: castCell(trackingNumberField, text, 'invalidTrackingNumber') };
 }
 

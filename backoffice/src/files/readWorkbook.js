@@ -40,20 +40,23 @@ function listPaddingWidths(stylesXml) {
 }
 
 /**
- * Excel shows the number 412 as 00412 under the format "00000". read-excel-file reports no formats,
- * so such cells are rewritten as the text that the author saw.
+ * read-excel-file reads an error such as #N/A as an empty cell, and 412 under the format "00000" as
+ * 412. Both kinds of cell are rewritten as the text that the author saw.
  */
-function applyZeroPadding(entries) {
+function rewriteAsDisplayed(entries) {
   const widths = listPaddingWidths(strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()));
   function padCell(cellXml, tag, digits) {
     const width = widths[getAttribute(tag, 's')];
     if (!width || (getAttribute(tag, 't') ?? 'n') !== 'n') return cellXml;
     return `<c r="${getAttribute(tag, 'r')}" t="str"><v>${digits.padStart(width, '0')}</v>`;
   }
+  function rewriteSheet(sheetXml) {
+    return sheetXml
+      .replace(/(<c\s[^>]*)\bt="e"/g, '$1t="str"')
+      .replace(/(<c\s[^>]*>)<v>(\d+)(?:\.0)?<\/v>/g, padCell);
+  }
   return mapValues(entries, (content, path) =>
-    /^xl\/worksheets\/.*\.xml$/.test(path)
-      ? strToU8(strFromU8(content).replace(/(<c\s[^>]*>)<v>(\d+)(?:\.0)?<\/v>/g, padCell))
-      : content,
+    /^xl\/worksheets\/.*\.xml$/.test(path) ? strToU8(rewriteSheet(strFromU8(content))) : content,
   );
 }
 
@@ -69,7 +72,7 @@ function formatCell(value) {
 /** Resolves to the rows of each sheet. */
 export async function readWorkbook(bytes) {
   try {
-    const paddedBytes = zipSync(applyZeroPadding(unzipWorkbook(bytes)), { level: 0 });
+    const paddedBytes = zipSync(rewriteAsDisplayed(unzipWorkbook(bytes)), { level: 0 });
     const sheets = await readExcelFile(paddedBytes.buffer);
     return sheets.map(({ data }) => data.map((row) => row.map(formatCell)));
   } catch (error) {

@@ -20,7 +20,7 @@ export function getField(scope, label) {
 }
 
 export async function chooseOption(page, label, optionName) {
-  await getField(page, label).click();
+  await getField(page, label).locator('..').click();
   await page.getByRole('option', { name: optionName }).click();
 }
 
@@ -28,4 +28,12 @@ export async function chooseOption(page, label, optionName) {
 export function uploadCsv(page, name, lines) {
   const file = { name, mimeType: 'text/csv', buffer: Buffer.from(lines.join('\n')) };
   return page.getByRole('dialog').locator('input[type=file]').setInputFiles(file);
+}
+
+/** Presses the submit button of a panel or dialog, and waits for it to close. */
+export async function saveForm(page, buttonName = 'Save') {
+  const button = getButton(page, buttonName);
+  const dialog = await page.getByRole('dialog').filter({ has: button }).elementHandle();
+  await button.click();
+  await dialog.waitForElementState('hidden');
 }

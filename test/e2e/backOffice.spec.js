@@ -1,0 +1,225 @@
+import { openAsBlob } from 'node:fs';
+import { getDayStart, HOUR_MS, PAGE_SIZE } from '@showcart/domain';
+import { range } from 'es-toolkit';
+import { readSheet } from 'read-excel-file/universal';
+import { createOperator } from '../../dev/fixtures/accounts.js';
+import { createProduct, createSlots } from '../../dev/fixtures/catalogue.js';
+import { createPayingShopper, placeOrder } from '../../dev/fixtures/payments.js';
+import { readQuery } from '../../functions/core/documents.js';
+import { revokeOperatorRole } from '../../functions/operator/roles.js';
+import { getButton } from './support/app.js';
+import {
+  chooseOption,
+  getField,
+  openBackOffice,
+  openOfficePage,
+  saveForm,
+  uploadCsv,
+} from './support/backOffice.js';
+import { expectHeading } from './support/checkout.js';
+import { expect, test } from './support/fixtures.js';
+import { enterDestination, sendAndEnterCode } from './support/signIn.js';
+
+// A Wednesday, so the board has a column on either side.
+const DAY_KEY = '2090-01-04';
+const getTime = (hours) => getDayStart(DAY_KEY) + hours * HOUR_MS;
+
+async function openAsOperator(page, server, path) {
+  await openBackOffice(page, { server, user: await createOperator(server), path });
+}
+
+function readCollection(server, name) {
+  return readQuery(server.db.collection(name));
+}
+
+async function createPaidOrder(server) {
+  const [product, shopper] = await Promise.all([
+    createProduct(server),
+    createPayingShopper(server),
+  ]);
+  return placeOrder(server, shopper, { lines: [{ productId: product.id, quantity: 1 }] });
+}
+
+/** Drags from `yFraction` of a one-hour card's height, by whole days and hours. */
+async function dragSlot(page, { yFraction, days, hours }) {
+  const card = page.getByRole('button', { name: /Linen armchair/ });
+  await card.evaluate((element) => element.scrollIntoView({ block: 'center' }));
+  const { x, y, width, height } = await card.locator('..').boundingBox();
+  await page.mouse.move(x + width / 2, y + height * yFraction);
+  await page.mouse.down();
+  await page.mouse.move(x + width * (days + 0.5), y + height * (hours + yFraction), { steps: 4 });
+  await page.mouse.up();
+}
+
+test('an operator who signed in by code is shut out as soon as the role is revoked', async ({
+  page,
+  server,
+}) => {
+  const { email } = await createOperator(server);
+  await openBackOffice(page);
+  await enterDestination(page, email);
+  await sendAndEnterCode(page, email);
+  await getButton(page, 'Sign in').click();
+  await expect(page.getByText('Nothing is on air')).toBeVisible();
+
+  await revokeOperatorRole(server, email);
+
+  await expectHeading(page, 'This account is not an operator');
+  await getButton(page, 'Sign out').click();
+  await expectHeading(page, 'Sign in');
+});
+
+test('a slot is moved and extended by dragging', async ({ page, server }) => {
+  const { id: productId } = await createProduct(server);
+  await createSlots(server, [{ productId, startAt: getTime(12), endAt: getTime(13) }]);
+  await openAsOperator(page, server, `schedule?day=${DAY_KEY}`);
+
+  await dragSlot(page, { yFraction: 0.5, days: 1, hours: 1 });
+  await saveForm(page);
+  await expect(getButton(page, /^13:00–14:00/)).toBeVisible();
+  await dragSlot(page, { yFraction: 0.92, days: 0, hours: 2 });
+  await saveForm(page);
+
+  expect(await readCollection(server, 'slots')).toMatchObject([
+    { startAt: getTime(24 + 13), endAt: getTime(24 + 16) },
+  ]);
+});
+
+test('a schedule file is imported once its faults are fixed, and its export adds nothing', async ({
+  page,
+  server,
+}) => {
+  await createProduct(server, { code: '00412' });
+  await openAsOperator(page, server, 'schedule');
+  const lines = ['방송일,시작,종료,상품코드,방송가', `${DAY_KEY},21:00,22:30,00412,39000`];
+  await getButton(page, 'Import').click();
+
+  await uploadCsv(page, 'week.csv', [...lines, `${DAY_KEY},22:30,25:00,412,`]);
+  await expect(page.getByRole('row', { name: /^3 .*No product has the code 412/ })).toBeVisible();
+  await expect(getButton(page, /^Import \d/)).toBeHidden();
+  await uploadCsv(page, 'week.csv', [...lines, `${DAY_KEY},22:30,25:00,00412,`]);
+  await getButton(page, 'Import 2 shows').click();
+  await expect(getButton(page, '21:00–22:30 Linen armchair, ₩39,000')).toBeVisible();
+
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export').click(),
+  ]);
+  await getButton(page, 'Import').click();
+  await page.locator('input[type=file]').setInputFiles(await download.path());
+  await expect(getButton(page, 'Every show is already scheduled')).toBeDisabled();
+});
+
+test('a stale product edit is refused and its text is not lost', async ({ page, server }) => {
+  const product = await createProduct(server);
+  await openAsOperator(page, server, 'products');
+  await getButton(page, 'Edit Linen armchair').click();
+  await getField(page, 'Name').fill('Wool armchair');
+
+  await server.db.doc(`products/${product.id}`).update({ basePrice: 45_000, revision: 2 });
+  await expect(page.getByText('₩45,000')).toBeAttached();
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByText('A colleague changed this')).toBeVisible();
+  await page.keyboard.press('Escape');
+  await getButton(page, 'Keep editing').click();
+  await expect(getField(page, 'Name')).toHaveValue('Wool armchair');
+});
+
+test('stock is added to a product on the second page', async ({ page, server }) => {
+  await Promise.all(range(PAGE_SIZE).map(() => createProduct(server)));
+  await createProduct(server, { name: 'Dome lamp', createdAt: 0, stock: 0 });
+  await openAsOperator(page, server, 'products');
+  await expect(page.locator('tbody tr')).toHaveCount(PAGE_SIZE);
+
+  await getButton(page, 'Next page').click();
+  await getButton(page, 'Adjust stock: Dome lamp, 0 left').click();
+  await getField(page, 'Quantity').fill('25');
+  await getButton(page, 'Add').click();
+
+  await expect(page.locator('tbody tr')).toHaveText([/25 left.*On sale/]);
+});
+
+test('promotions show their effect on a sample price and are saved as shown', async ({
+  page,
+  server,
+}) => {
+  const { id: productId } = await createProduct(server);
+  await openAsOperator(page, server, 'coupons');
+  const sample = page.getByRole('group', { name: 'What a shopper would pay' });
+
+  await getButton(page, 'New coupon').click();
+  await getField(page, 'Title').fill('January');
+  await getField(page, 'Last day').fill('2090-01-31');
+  await getField(page, 'Amount').fill('3000');
+  await expect(sample).toContainText('₩87,000');
+  await saveForm(page);
+
+  await openOfficePage(page, 'Card discounts');
+  await getButton(page, 'New card discount').click();
+  await chooseOption(page, 'Card issuer', 'Shinhan');
+  await chooseOption(page, 'Products', /Linen armchair/);
+  await getField(page, 'Rate').fill('1.4');
+  await getField(page, 'Maximum discount').fill('5000');
+  await expect(sample).toContainText('₩88,740');
+  await saveForm(page);
+
+  await getButton(page, 'New instalment offer').click();
+  await chooseOption(page, 'Card issuer', 'Shinhan');
+  await chooseOption(page, 'Interest-free months', /^3 months/);
+  await expect(sample).toContainText('About ₩30,000 a month');
+  await saveForm(page);
+
+  expect(await readCollection(server, 'coupons')).toMatchObject([
+    { value: 3000, validTo: getDayStart('2090-02-01') },
+  ]);
+  expect(await readCollection(server, 'cardDiscounts')).toMatchObject([
+    { rate: 1.4, productIds: [productId] },
+  ]);
+  expect(await readCollection(server, 'instalmentOffers')).toMatchObject([{ months: [3] }]);
+});
+
+test('the orders of a packing list are shipped from a tracking file', async ({ page, server }) => {
+  await Promise.all([createPaidOrder(server), createPaidOrder(server)]);
+  await openAsOperator(page, server, 'orders');
+  await page.getByLabel('Select this page').check();
+  await getButton(page, 'Start preparing').click();
+  await saveForm(page, 'Prepare 2 orders');
+  const [download] = await Promise.all([
+    page.waitForEvent('download'),
+    getButton(page, 'Export packing list').click(),
+  ]);
+  const [, ...rows] = await readSheet(await openAsBlob(await download.path()));
+
+  await getButton(page, 'Import tracking numbers').click();
+  await uploadCsv(page, 'hanjin.csv', [
+    '주문번호,운송장번호',
+    ...rows.map(([orderNumber]) => `${orderNumber},001234567890`),
+  ]);
+  await chooseOption(page, 'Carrier for rows that name none', 'Hanjin Express');
+  await saveForm(page, 'Ship 2 orders');
+
+  const shippedOrder = {
+    status: 'shipped',
+    shipment: { carrier: 'hanjin', trackingNumber: '001234567890' },
+  };
+  expect(await readCollection(server, 'orders')).toMatchObject([shippedOrder, shippedOrder]);
+});
+
+test('an order found by phone number is cancelled, refunded and logged', async ({
+  page,
+  server,
+}) => {
+  const { orderNumber } = await createPaidOrder(server);
+  await openAsOperator(page, server, 'orders?filter=delivered');
+
+  await page.getByRole('searchbox').fill('010 2345 6789');
+  await getButton(page, orderNumber).click();
+  await getButton(page, 'Cancel order').click();
+  await getButton(page, 'Cancel and refund').click();
+
+  await expect(page.getByRole('dialog', { name: orderNumber })).toContainText('Refunded');
+  await getButton(page, 'Back to orders').click();
+  await openOfficePage(page, 'Activity');
+  await expect(page.getByRole('row', { name: 'Cancelled an order' })).toContainText(orderNumber);
+});
