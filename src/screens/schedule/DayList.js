@@ -4,6 +4,7 @@ import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText, Icon, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -12,8 +13,8 @@ import { radius, shadows, sizes, spacing } from '@/theme';
 import { SlotList } from './SlotList';
 import { useDayAirings } from './useDayAirings';
 
-// Leaves the show before it in view: a viewer often wants what has just ended.
-const ANCHOR_VIEW_POSITION = 0.5;
+// A screen this tall also has room for the show before: a viewer often wants what has just ended.
+const MIN_TALL_SCREEN_HEIGHT = 780;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 25, minimumViewTime: 150 };
 
 function OnAirButton({ onPress }) {
@@ -46,7 +47,8 @@ export function DayList({ selection, emptyState }) {
   const { slots, slotTime, todayKey } = useSchedule();
   const airings = useDayAirings(dayKey, filter);
   const isMotionReduced = useReducedMotion();
-  const viewPosition = useIsStackedLayout() ? 0 : ANCHOR_VIEW_POSITION;
+  const { height } = useSafeAreaFrame();
+  const leadingRowCount = useIsStackedLayout() || height < MIN_TALL_SCREEN_HEIGHT ? 0 : 1;
   const listRef = useRef(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [viewableIndexes, setViewableIndexes] = useState(null);
@@ -60,11 +62,15 @@ export function DayList({ selection, emptyState }) {
     slotTime,
   });
 
-  const scrollToAnchor = useEffectEvent(() => {
-    if (anchorIndex > 0)
-      listRef.current.scrollToIndex({ index: anchorIndex, viewPosition, animated: false });
-    else listRef.current.scrollToTop({ animated: false });
-  });
+  const initialTopIndex = anchorIndex - leadingRowCount;
+
+  function scrollToShow(index, animated) {
+    const topIndex = index - leadingRowCount;
+    if (topIndex > 0) listRef.current.scrollToIndex({ index: topIndex, animated });
+    else listRef.current.scrollToTop({ animated });
+  }
+
+  const scrollToAnchor = useEffectEvent(() => scrollToShow(anchorIndex, false));
 
   // A slot boundary moves the anchor too, but must not move the list under the shopper's thumb.
   const isEmpty = airings.length === 0;
@@ -74,8 +80,7 @@ export function DayList({ selection, emptyState }) {
 
   function showLiveSlot() {
     if (liveIndex === -1) resetSelection();
-    else
-      listRef.current.scrollToIndex({ index: liveIndex, viewPosition, animated: !isMotionReduced });
+    else scrollToShow(liveIndex, !isMotionReduced);
   }
 
   return (
@@ -84,7 +89,9 @@ export function DayList({ selection, emptyState }) {
         ref={listRef}
         airings={airings}
         highlightedSlotId={linkedSlot?.id}
-        initialScrollIndex={anchorIndex > 0 && !isListLoaded ? anchorIndex : undefined}
+        initialScrollIndex={initialTopIndex > 0 && !isListLoaded ? initialTopIndex : undefined}
+        // FlashList holds a visible key in position, so no key may outlive its day and filter.
+        keyExtractor={({ slot }) => `${dayKey}:${filter}:${slot.id}`}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) =>
           setViewableIndexes(viewableItems.map(({ index }) => index))

@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Button, Price, Row, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 
 function useOpenProduct(product) {
   const navigation = useNavigation();
@@ -31,12 +32,13 @@ function OfferPrice({ slot, product, variant }) {
   const { t } = useTranslation('schedule');
   const { formatWon } = useFormat();
   const { slots, slotTime } = useSchedule();
+  const isStacked = useIsStackedLayout();
   const currentPrice = calculateUnitPrice({ product, slots, now: slotTime });
   const onAirPrice = findSlotOffer(slot, product.id).livePrice ?? product.basePrice;
   const isOnSale = product.status === 'onSale';
   const isUpcoming = getSlotState(slot, slotTime) === 'upcoming';
   return (
-    <View style={styles.price}>
+    <View style={[styles.price, !isStacked && styles.inlinePrice]}>
       <Price variant={variant} price={currentPrice} basePrice={product.basePrice} />
       {!isOnSale && <Badge tone="warning" label={t(`common:productStatus.${product.status}`)} />}
       {isOnSale && isUpcoming && onAirPrice !== currentPrice && (
@@ -72,5 +74,7 @@ export function OfferFooter({ slot, product, isProminent, tabIndex, children }) 
 
 const styles = StyleSheet.create({
   price: { flexShrink: 1, alignItems: 'flex-start' },
+  // A long price wraps inside its column, and the buttons stay beside it.
+  inlinePrice: { flex: 1 },
   buttons: { marginLeft: 'auto' },
 });

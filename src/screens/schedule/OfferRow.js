@@ -1,8 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText, ProductImage, Row } from '@/components';
+import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
-import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { spacing } from '@/theme';
 import { OfferArea, OfferFooter } from './Offer';
 
@@ -17,7 +17,8 @@ const RESERVED_WIDTH = 288;
 export function OfferRow({ slot, product, isCompact, label, header, children }) {
   const { localizeField } = useFormat();
   const { width } = useSafeAreaFrame();
-  const isNarrow = useIsStackedLayout() || width < MIN_WIDE_LAYOUT_WIDTH;
+  const textScale = useTheme().textScale * useWindowDimensions().fontScale;
+  const isNarrow = width / Math.max(1, textScale) < MIN_WIDE_LAYOUT_WIDTH;
   const imageSize =
     isNarrow || isCompact ? SMALL_IMAGE_SIZE : Math.min(MAX_IMAGE_SIZE, width - RESERVED_WIDTH);
   const name = localizeField(product, 'name');

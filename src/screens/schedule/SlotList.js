@@ -14,8 +14,6 @@ import { SlotCard } from './SlotCard';
 
 // Clears the floating "On air" button.
 const BOTTOM_PADDING = sizes.touchTarget + spacing.xl;
-// A slot that is on two days must not anchor the scroll position when the day changes.
-const SCROLL_ANCHORING = { disabled: true };
 
 function GapRow({ gap }) {
   const { t } = useTranslation('schedule');
@@ -73,7 +71,6 @@ export function SlotList({ airings, hasDayLabels, highlightedSlotId, ...listProp
       renderItem={renderAiring}
       keyExtractor={({ slot }) => slot.id}
       getItemType={({ slot }) => (getSlotState(slot, slotTime) === 'live' ? 'live' : 'row')}
-      maintainVisibleContentPosition={SCROLL_ANCHORING}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={{ paddingBottom: BOTTOM_PADDING + bottomInset }}
       {...listProps}
