@@ -7,11 +7,13 @@ import {
   HOUR_MS,
   MINUTE_MS,
   SCHEDULE_FUTURE_DAYS,
-  SCHEDULE_PAST_DAYS,
 } from '@showcart/domain';
 import { keyBy, range, windowed } from 'es-toolkit';
 import { createSlots } from '../fixtures/catalogue.js';
 import { getAddresses } from '../stack/environment.js';
+
+// More than the app's window, so that the back office's week is full from Monday.
+const PAST_DAY_COUNT = 6;
 
 const FIRST_LIVE_PRODUCT_ID = 'leather-sofa';
 const MIN_LIVE_TIME_LEFT_MS = 25 * MINUTE_MS;
@@ -35,7 +37,7 @@ const COMPANION_IDS_BY_PRODUCT_ID = {
 function listShowPeriods(now) {
   const todayStart = getDayStart(getDayKey(now));
   const hourOffsets = range(
-    -SCHEDULE_PAST_DAYS * DAY_MS,
+    -PAST_DAY_COUNT * DAY_MS,
     (SCHEDULE_FUTURE_DAYS + 1) * DAY_MS + 1,
     HOUR_MS,
   );

@@ -1,11 +1,23 @@
 // The eleven published days, merged once for every screen that shows a slot or a live price.
 import { listWindowDayKeys } from '@showcart/domain';
+import { useQueries } from '@tanstack/react-query';
 import { createContext, useContext, useMemo } from 'react';
-import { useLiveQueries } from '@/hooks/useSourceQuery';
+import { combineQueries } from '@/hooks/useSourceQuery';
 import { useBoundaryTime, useTodayKey } from '@/hooks/useTime';
 import { getScheduleDaySource } from '@/services/catalogue';
+import { hasServerData } from '@/services/queryCache';
+import { useQueryCache } from './QueryContext';
 
 const ScheduleContext = createContext(null);
+const WindowQueryContext = createContext(null);
+
+function combineDayQueries(queries) {
+  return {
+    ...combineQueries(queries),
+    isCurrent: queries.every(hasServerData),
+    dataUpdatedAt: Math.max(...queries.map((query) => query.dataUpdatedAt)),
+  };
+}
 
 function indexById(entities) {
   return new Map(entities.map((entity) => [entity.id, entity]));
@@ -26,7 +38,12 @@ function mergeDays(days) {
 export function ScheduleProvider({ children }) {
   const todayKey = useTodayKey();
   const dayKeys = useMemo(() => listWindowDayKeys(todayKey), [todayKey]);
-  const { values: days } = useLiveQueries(dayKeys.map(getScheduleDaySource));
+  const { buildLiveQueryOptions } = useQueryCache();
+  const windowQuery = useQueries({
+    queries: dayKeys.map(getScheduleDaySource).map(buildLiveQueryOptions),
+    combine: combineDayQueries,
+  });
+  const days = windowQuery.values;
   const mergedDays = useMemo(() => mergeDays(days), [days]);
   const slotTime = useBoundaryTime(mergedDays.boundaries);
 
@@ -34,7 +51,11 @@ export function ScheduleProvider({ children }) {
     () => ({ ...mergedDays, todayKey, dayKeys, slotTime }),
     [mergedDays, todayKey, dayKeys, slotTime],
   );
-  return <ScheduleContext value={schedule}>{children}</ScheduleContext>;
+  return (
+    <ScheduleContext value={schedule}>
+      <WindowQueryContext value={windowQuery}>{children}</WindowQueryContext>
+    </ScheduleContext>
+  );
 }
 
 /**
@@ -43,4 +64,12 @@ export function ScheduleProvider({ children }) {
  */
 export function useSchedule() {
   return useContext(ScheduleContext);
+}
+
+/**
+ * The query behind useSchedule, from the same render. `data` is undefined until all eleven days
+ * have loaded, and `isCurrent` is false while any of them is only a stored copy.
+ */
+export function useScheduleWindow() {
+  return useContext(WindowQueryContext);
 }

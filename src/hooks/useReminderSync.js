@@ -1,15 +1,14 @@
 // Keeps the reminder documents in step with the schedule, and the device in step with both.
-import { findSlotOffer, formatClockTime, reconcileReminders, toShopError } from '@showcart/domain';
-import { useQueries } from '@tanstack/react-query';
+// A step that fails runs again at the next slot boundary or change to the schedule.
+import { findSlotOffer, formatClockTime, reconcileReminders } from '@showcart/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useClock, useClockValue } from '@/context/ClockContext';
-import { useQueryCache } from '@/context/QueryContext';
-import { useSchedule } from '@/context/ScheduleContext';
+import { useSchedule, useScheduleWindow } from '@/context/ScheduleContext';
 import { useSession } from '@/context/SessionContext';
-import { getScheduleDaySource } from '@/services/catalogue';
-import { recordDiagnosticError } from '@/services/diagnostics';
+import { recordBackgroundError } from '@/services/diagnostics';
+import { hasServerData } from '@/services/queryCache';
 import { deleteReminders, saveReminders } from '@/services/reminders';
 import { createNotificationScheduler } from '@/services/reminderService';
 import { useFormat } from './useFormat';
@@ -17,28 +16,13 @@ import { useIsOnline } from './useIsOnline';
 import { useActiveReminders, useNotificationPermission, useReminders } from './useReminders';
 import { useServerStatus } from './useServerStatus';
 
-// A failed step runs again at the next slot boundary or change to the schedule.
-function recordSyncError(error) {
-  recordDiagnosticError(toShopError(error).code);
-}
-
-/** False while a live query still holds its stored copy and awaits its first snapshot. */
-function hasServerData(query) {
-  return query.isSuccess && query.fetchStatus === 'idle';
-}
-
 /** True once the server has confirmed the time and every day. A stale copy must cause no write. */
 function useIsScheduleCurrent() {
-  const { buildLiveQueryOptions } = useQueryCache();
-  const { dayKeys } = useSchedule();
+  const { isCurrent: areDaysCurrent } = useScheduleWindow();
   const isOnline = useIsOnline();
   const serverStatusQuery = useServerStatus();
   const clock = useClock();
   const clockOffsetMs = useClockValue(clock.getOffset);
-  const areDaysCurrent = useQueries({
-    queries: dayKeys.map(getScheduleDaySource).map(buildLiveQueryOptions),
-    combine: (queries) => queries.every(hasServerData),
-  });
   const isClockCurrent =
     hasServerData(serverStatusQuery) && serverStatusQuery.data.clockOffsetMs === clockOffsetMs;
   return isOnline && isClockCurrent && areDaysCurrent;
@@ -56,8 +40,8 @@ export function useReminderDocumentSync() {
   useEffect(() => {
     if (!canWrite) return;
     const changes = reconcileReminders(reminders, slotsById, clock.getNow());
-    saveReminders(backend, userId, changes.movedReminders).catch(recordSyncError);
-    deleteReminders(backend, userId, changes.expiredSlotIds).catch(recordSyncError);
+    saveReminders(backend, userId, changes.movedReminders).catch(recordBackgroundError);
+    deleteReminders(backend, userId, changes.expiredSlotIds).catch(recordBackgroundError);
   }, [backend, canWrite, clock, reminders, slotsById, slotTime, userId]);
 }
 
@@ -89,7 +73,7 @@ export function useDeviceNotificationSync() {
   const canNotify = permission === 'granted' && user?.notificationSettings.reminders;
 
   useEffect(() => {
-    if (isSignedOut) scheduler.clearAll().catch(recordSyncError);
+    if (isSignedOut) scheduler.clearAll().catch(recordBackgroundError);
   }, [isSignedOut, scheduler]);
 
   useEffect(() => {
@@ -99,6 +83,6 @@ export function useDeviceNotificationSync() {
       notifyAt: activeReminder.reminder.notifyAt - clockOffsetMs,
       content: buildNotificationContent(activeReminder, t, formatters),
     }));
-    scheduler.replaceAll(notifications).catch(recordSyncError);
+    scheduler.replaceAll(notifications).catch(recordBackgroundError);
   }, [activeReminders, canNotify, clockOffsetMs, formatters, isLoaded, scheduler, t]);
 }

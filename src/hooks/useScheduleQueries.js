@@ -1,11 +1,11 @@
-// The schedule as queries, for screens that show its loading, error and offline states.
-import { useSchedule } from '@/context/ScheduleContext';
-import { getScheduleDaySource } from '@/services/catalogue';
-import { useLiveQueries } from './useSourceQuery';
+// Parts of the schedule as queries, for screens that show loading, error and offline states.
+import { useSchedule, useScheduleWindow } from '@/context/ScheduleContext';
 
-/** Shares the schedule's listeners. `data` is undefined until all eleven days have loaded. */
-export function useScheduleWindow() {
-  return useLiveQueries(useSchedule().dayKeys.map(getScheduleDaySource));
+/** `dayKey` must be in the window. `data` is null for a day with nothing published. */
+export function useScheduleDay(dayKey) {
+  const { dayKeys } = useSchedule();
+  const { values: days, error, refetch } = useScheduleWindow();
+  return { data: days[dayKeys.indexOf(dayKey)], error, refetch };
 }
 
 /** `data` is the slot, or null once the whole window has loaded without it. */

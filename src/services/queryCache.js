@@ -17,6 +17,11 @@ export function getSourceQueryKey(kind, source) {
   return [source && isPersonalSource(source) ? 'personal' : 'public', kind, source];
 }
 
+/** False while a query still holds its stored copy and awaits the server's first answer. */
+export function hasServerData(query) {
+  return query.isSuccess && query.fetchStatus === 'idle';
+}
+
 function shouldRetryQuery(failureCount, error) {
   return failureCount < MAX_RETRY_COUNT && toShopError(error).code !== ErrorCode.FORBIDDEN;
 }
@@ -91,7 +96,8 @@ export function createQueryCache(backend) {
       queryKey: getSourceQueryKey('live', source),
       queryFn: ({ queryKey }) => openListener(queryKey, source),
       enabled: source !== null,
-      staleTime: (query) => (listeners.has(query.queryHash) ? Infinity : 0),
+      // With 0, data stored before the device's clock was set back would count as fresh.
+      staleTime: (query) => (listeners.has(query.queryHash) ? Infinity : -Infinity),
       // evictIdleQueries bounds these by count, not by age.
       gcTime: Infinity,
       initialData: () => findEarlierDayState(queryClient, source)?.data,

@@ -20,7 +20,11 @@ async function startCache(documents = SHOPPER_DOCUMENTS, persistOverrides = {}) 
   const backend = createMemoryBackend({ documents });
   const watchSpy = jest.spyOn(backend, 'watchSource');
   const { queryClient, buildLiveQueryOptions } = createQueryCache(backend);
-  const [, restorePromise] = persistQueryClient({ queryClient, ...createPersistOptions(), ...persistOverrides });
+  const [, restorePromise] = persistQueryClient({
+    queryClient,
+    ...createPersistOptions(),
+    ...persistOverrides,
+  });
   await restorePromise;
 
   /** Resolves to the unsubscribe function. */
@@ -74,6 +78,16 @@ test('returning after a minute opens a new listener', async () => {
   expect(watchSpy).toHaveBeenCalledTimes(2);
 });
 
+test('a copy stored before the clock was set back is still refreshed', async () => {
+  const [source] = await viewProducts(1, { name: 'Lamp' });
+  jest.setSystemTime(NOW - DAY_MS);
+  const { viewSource, getData } = await startCache({ [source.document]: { name: 'New lamp' } });
+
+  await viewSource(source);
+
+  expect(getData(source).name).toBe('New lamp');
+});
+
 test('of 60 products viewed, the last 50 are stored', async () => {
   const sources = await viewProducts(60, { name: 'Lamp' });
 
@@ -115,7 +129,9 @@ test("today's promotions start from yesterday's stored copy", async () => {
 
   const options = buildLiveQueryOptions(getUnexpiredSource('cardDiscounts', NOW + DAY_MS));
 
-  expect(new QueryObserver(queryClient, options).getCurrentResult().data).toMatchObject([{ id: 'kb' }]);
+  expect(new QueryObserver(queryClient, options).getCurrentResult().data).toMatchObject([
+    { id: 'kb' },
+  ]);
 });
 
 test("today's promotions replace yesterday's", async () => {
@@ -140,7 +156,9 @@ test('a corrupt cache is deleted', async () => {
   await viewProducts(1, { name: 'Lamp' });
   const [key] = await AsyncStorage.getAllKeys();
   await AsyncStorage.setItem(key, '{"queryKey":');
-  const logSpies = ['error', 'warn'].map((level) => jest.spyOn(console, level).mockImplementation());
+  const logSpies = ['error', 'warn'].map((level) =>
+    jest.spyOn(console, level).mockImplementation(),
+  );
 
   await expect(startCache({})).rejects.toThrow(SyntaxError);
 
@@ -149,7 +167,11 @@ test('a corrupt cache is deleted', async () => {
 });
 
 test("sign-out leaves the schedule stored, and nothing of the shopper's", async () => {
-  const sources = [getScheduleDaySource('2028-01-07'), { document: `users/${USER_ID}` }, PRODUCT_SOURCE];
+  const sources = [
+    getScheduleDaySource('2028-01-07'),
+    { document: `users/${USER_ID}` },
+    PRODUCT_SOURCE,
+  ];
   const { queryClient, viewSource } = await startCache();
   for (const source of sources) await viewSource(source);
 

@@ -2,9 +2,8 @@ import { formatClockTime } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useClock } from '@/context/ClockContext';
-import { useSchedule } from '@/context/ScheduleContext';
+import { useSchedule, useScheduleWindow } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
-import { useScheduleDay } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { spacing } from '@/theme';
@@ -16,9 +15,8 @@ function LastUpdateTime() {
   const { t } = useTranslation();
   const { formatRelativeDay } = useFormat();
   const clock = useClock();
-  const { todayKey, dayKeys } = useSchedule();
-  // After days without a connection, the window's first day is the last one still stored.
-  const { dataUpdatedAt } = useScheduleDay(dayKeys[0]);
+  const { todayKey } = useSchedule();
+  const { dataUpdatedAt } = useScheduleWindow();
   if (!dataUpdatedAt) return null;
   const updatedAt = clock.toServerTime(dataUpdatedAt);
   return (

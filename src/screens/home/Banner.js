@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Card, EmptyState, QueryState, Skeleton, SkeletonBlock } from '@/components';
-import { useSchedule } from '@/context/ScheduleContext';
-import { useScheduleWindow } from '@/hooks/useScheduleQueries';
+import { useSchedule, useScheduleWindow } from '@/context/ScheduleContext';
 import { radius, spacing } from '@/theme';
 import { BANNER_PHOTO_HEIGHT, BannerCarousel } from './BannerCarousel';
 

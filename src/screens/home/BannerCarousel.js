@@ -4,6 +4,7 @@ import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Carousel } from 'react-native-reanimated-carousel';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText, Icon, Row, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -73,6 +74,8 @@ function NextPageButton({ slots, currentIndex, onSelect }) {
 
 export function BannerCarousel({ slots }) {
   const carouselRef = useRef(null);
+  // The screen's width serves until the first layout, so the first frame has the banner.
+  const [width, setWidth] = useState(useSafeAreaFrame().width);
   const [currentIndex, setCurrentIndex] = useState(0);
   const [detailsHeightsBySlotId, setDetailsHeightsBySlotId] = useState({});
   // The carousel needs a fixed height, and the details' depends on the names and the text size.
@@ -91,14 +94,17 @@ export function BannerCarousel({ slots }) {
   }
 
   return (
-    <View style={slots.length === 1 && styles.singleCard}>
+    <View
+      style={slots.length === 1 && styles.singleCard}
+      onLayout={({ nativeEvent: { layout } }) => setWidth(layout.width || width)}
+    >
       <Carousel
         ref={carouselRef}
         data={slots}
         renderItem={renderCard}
         keyExtractor={(slot) => slot.id}
         loop={false}
-        style={[styles.carousel, { height: BANNER_PHOTO_HEIGHT + detailsHeight }]}
+        style={{ width, height: BANNER_PHOTO_HEIGHT + detailsHeight }}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setCurrentIndex}
       />
@@ -114,7 +120,6 @@ export function BannerCarousel({ slots }) {
 }
 
 const styles = StyleSheet.create({
-  carousel: { width: '100%' },
   singleCard: { marginBottom: spacing.lg },
   nextButton: {
     minHeight: sizes.touchTarget,

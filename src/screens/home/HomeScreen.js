@@ -7,6 +7,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Screen } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
+import { BiometricOffer } from '@/screens/account/BiometricOffer';
 import { HomeRails } from '@/screens/recommendations/HomeRails';
 import { radius, spacing } from '@/theme';
 import { Banner } from './Banner';
@@ -40,6 +41,7 @@ export function HomeScreen() {
           <View style={[styles.body, { backgroundColor: colors.background }]}>
             <DueReminders />
             <Shortcuts />
+            <BiometricOffer />
             <HomeRails />
           </View>
         </ScrollView>

@@ -10,7 +10,7 @@ import {
   QueryState,
   Screen,
 } from '@/components';
-import { useScheduleDay } from '@/hooks/useCatalogue';
+import { useScheduleDay } from '@/hooks/useScheduleQueries';
 import { spacing } from '@/theme';
 import { DayList } from './DayList';
 import { DayStrip } from './DayStrip';

@@ -18,7 +18,7 @@ import {
   SearchField,
 } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
-import { useScheduleDay } from '@/hooks/useCatalogue';
+import { useScheduleDay } from '@/hooks/useScheduleQueries';
 import { spacing } from '@/theme';
 import { SlotList } from './SlotList';
 

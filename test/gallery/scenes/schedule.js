@@ -89,7 +89,13 @@ export const scenes = [
   { name: 'search-results', path: 'schedule-search', prepare: buildSearchStep('tent') },
   { name: 'search-empty', path: 'schedule-search', prepare: buildSearchStep('kayak') },
   { name: 'watch', path: ({ shop }) => `watch/${findLiveSlot(shop.slots, Date.now()).id}` },
-  { name: 'watch-replay', path: buildSlotPath('watch', (slot) => slot.videoUrl) },
+  {
+    name: 'watch-replay',
+    path: buildSlotPath(
+      'watch',
+      (slot) => slot.videoUrl && slot.startAt > Date.now() - 48 * HOUR_MS,
+    ),
+  },
   { name: 'watch-unavailable', path: 'watch/removed' },
   {
     name: 'airings',
