@@ -1,6 +1,6 @@
 // Opens and drives the back office in a browser page.
 import { getAddresses } from '../../../dev/stack/environment.js';
-import { signInAs } from './app.js';
+import { getButton, signInAs } from './app.js';
 
 const DESKTOP_VIEWPORT = { width: 1400, height: 860 };
 
