@@ -1,4 +1,6 @@
 // The Expo configuration. It declares only the permissions that the app uses.
+const { withEntitlementsPlist } = require('expo/config-plugins');
+
 const BRAND_COLOR = '#5403F5';
 const APPLICATION_ID = process.env.SHOWCART_APPLICATION_ID || 'kr.showcart.app';
 
@@ -27,6 +29,14 @@ const {
   NSFaceIDUsageDescription: faceIDPermission,
 } = PERMISSION_TEXTS.en;
 
+// expo-notifications adds the remote push entitlement. Reminders are local and do not need it.
+function withoutPushEntitlement(config) {
+  return withEntitlementsPlist(config, (entitlementsConfig) => {
+    delete entitlementsConfig.modResults['aps-environment'];
+    return entitlementsConfig;
+  });
+}
+
 module.exports = {
   name: 'Showcart',
   slug: 'showcart',
@@ -42,7 +52,10 @@ module.exports = {
       android: { app_name: '쇼카트' },
     },
   },
-  ios: { bundleIdentifier: APPLICATION_ID },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    infoPlist: { NSAppTransportSecurity: { NSAllowsLocalNetworking: true } },
+  },
   android: {
     package: APPLICATION_ID,
     adaptiveIcon: { foregroundImage: './assets/logo-mark.png', backgroundColor: BRAND_COLOR },
@@ -58,6 +71,8 @@ module.exports = {
     ],
   },
   plugins: [
+    // First, because plugins change a file in reverse order.
+    withoutPushEntitlement,
     ['expo-contacts', { contactsPermission }],
     'expo-font',
     'expo-image',
