@@ -4,7 +4,11 @@ import { useQueryClient } from '@tanstack/react-query';
 import { createContext, useContext, useEffect, useMemo, useState } from 'react';
 import { useLiveQuery } from '@/hooks/useSourceQuery';
 import { useStoredValue } from '@/hooks/useStoredValue';
-import { DEVICE_SESSION_KEY, reconcileDeviceSession } from '@/services/deviceSession';
+import {
+  DEVICE_SESSION_KEY,
+  readUnlockedUserId,
+  reconcileDeviceSession,
+} from '@/services/deviceSession';
 import { recordBackgroundError } from '@/services/diagnostics';
 import { getUserSource } from '@/services/users';
 import { useAdapters } from './AdaptersContext';
@@ -25,7 +29,13 @@ export function SessionProvider({ children }) {
 
   useEffect(() => {
     let previousUserId;
-    let changeQueue = Promise.resolve();
+
+    // Firebase checks a stored session with the server before it reports it. On a slow network
+    // that takes up to a minute, so the app opens with the last shopper meanwhile.
+    async function assumeLastUserId() {
+      previousUserId = await readUnlockedUserId();
+      setUserId(previousUserId);
+    }
 
     async function applyUserId(nextUserId) {
       const dependencies = { biometricStore, mediaPicker, queryClient };
@@ -42,6 +52,7 @@ export function SessionProvider({ children }) {
       setUserId(nextUserId);
     }
 
+    let changeQueue = assumeLastUserId().catch(recordBackgroundError);
     return authService.watchUserId((nextUserId) => {
       changeQueue = changeQueue.then(() => applyUserId(nextUserId));
     });

@@ -42,6 +42,12 @@ async function removePersonalData({ biometricStore, mediaPicker, queryClient }) 
   }
 }
 
+/** Resolves to the uid whose stored data may be shown with no check, or to undefined. */
+export async function readUnlockedUserId() {
+  const deviceSession = await readStoredValue(DEVICE_SESSION_KEY);
+  return deviceSession?.isBiometricEnabled ? undefined : deviceSession?.userId;
+}
+
 /** Brings the device's data in line with `userId`, and resolves to the record to store. */
 export async function reconcileDeviceSession(dependencies, { userId, isColdStart }) {
   const deviceSession = await readStoredValue(DEVICE_SESSION_KEY);

@@ -7,7 +7,8 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { EmptyState } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
 import { useDiagnosticsSender } from '@/hooks/useDiagnosticsSender';
-import { recordDiagnosticError } from '@/services/diagnostics';
+import { navigationRef } from '@/navigation/navigationRef';
+import { recordDiagnosticError, recordScreenView } from '@/services/diagnostics';
 
 // Without a state the navigator would reopen the deep link, which may be what crashed.
 const HOME_NAVIGATION_STATE = { routes: [{ name: 'Tabs' }] };
@@ -28,13 +29,16 @@ function CrashScreen({ onRestart }) {
 }
 
 class RenderErrorCatcher extends Component {
-  state = { hasError: false, navigationState: undefined };
+  state = { hasError: false, screenName: null, navigationState: undefined };
 
   static getDerivedStateFromError() {
-    return { hasError: true, navigationState: HOME_NAVIGATION_STATE };
+    // A screen that throws while it opens never reaches the navigator's state listener.
+    const screenName = navigationRef.current?.getCurrentRoute()?.name;
+    return { hasError: true, screenName, navigationState: HOME_NAVIGATION_STATE };
   }
 
   componentDidCatch() {
+    if (this.state.screenName) recordScreenView(this.state.screenName);
     recordDiagnosticError('RENDER_ERROR');
     hideSplashScreen();
   }
