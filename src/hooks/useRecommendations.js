@@ -26,23 +26,21 @@ import {
 import { useRecommendationRefresh } from './useRecommendationRefresh';
 import { useLiveQueries, useLiveQuery } from './useSourceQuery';
 
-/** `data` is `[popular, updates]`, followed for a shopper by `[list, history, orders]`. */
-function useStoredDocuments(userId) {
-  const hasNoPopularList = useLiveQuery(POPULAR_SOURCE).data === null;
-  const personalSources = userId
-    ? [
-        getRecommendationSource(userId),
-        getBrowsingHistorySource(userId),
-        getLatestOrdersSource(userId),
-      ]
-    : [];
-  return useLiveQueries([
+function listSources(userId, hasNoPopularList) {
+  const sharedSources = [
     hasNoPopularList ? NEWEST_PRODUCTS_SOURCE : POPULAR_SOURCE,
     PRODUCT_UPDATES_SOURCE,
-    ...personalSources,
-  ]);
+  ];
+  if (!userId) return sharedSources;
+  return [
+    ...sharedSources,
+    getRecommendationSource(userId),
+    getBrowsingHistorySource(userId),
+    getLatestOrdersSource(userId),
+  ];
 }
 
+/** Names the results of listSources. */
 function toStoredState([popular, updates, list, history, orders = []]) {
   return {
     popular: Array.isArray(popular) ? { products: popular, onlineProducts: popular } : popular,
@@ -85,14 +83,19 @@ function buildLists({ popular, updates, list, history, orders }, slots, now) {
  * `data` is `{ isPersonal, entries, onlineProducts, viewedProducts, isOffered(product) }`.
  * `entries` is the shopper's own list where `isPersonal`, and Popular otherwise.
  */
-export function useRecommendations() {
+export function useRecommendations({ isEnabled = true } = {}) {
   const { userId, user } = useSession();
   const { slots, slotTime } = useSchedule();
   const hourStart = useClockValue((time) => time - (time % HOUR_MS));
   const now = Math.max(slotTime, hourStart);
 
-  const { data: documents, error, refetch } = useStoredDocuments(userId);
-  const state = useMemo(() => documents && toStoredState(documents), [documents]);
+  const hasNoPopularList = useLiveQuery(isEnabled ? POPULAR_SOURCE : null).data === null;
+  const sources = isEnabled ? listSources(userId, hasNoPopularList) : [];
+  const { data: results, error, refetch } = useLiveQueries(sources);
+  const state = useMemo(
+    () => (results?.length > 0 ? toStoredState(results) : undefined),
+    [results],
+  );
   const data = useMemo(() => state && buildLists(state, slots, now), [state, slots, now]);
 
   const shopper =

@@ -1,6 +1,7 @@
 import { isPersonalEntry } from '@showcart/domain';
 import { useMemo } from 'react';
 import { useSchedule } from '@/context/ScheduleContext';
+import { useSession } from '@/context/SessionContext';
 import { useRecommendations } from './useRecommendations';
 
 // A mark on most shows would say nothing.
@@ -10,7 +11,8 @@ const MIN_MARKED_COUNT = 3;
 /** The Set of scheduled products that suit the shopper best. It is empty without a personal list. */
 export function useRecommendedIds() {
   const { productsById } = useSchedule();
-  const entries = useRecommendations().data?.entries;
+  const { userId } = useSession();
+  const entries = useRecommendations({ isEnabled: userId !== null }).data?.entries;
   return useMemo(() => {
     const scheduledIds = (entries ?? [])
       .filter((entry) => isPersonalEntry(entry) && productsById.has(entry.product.id))
