@@ -8,7 +8,7 @@ import { releaseStock } from '../stock/reservations.js';
 import { getOrderRef, SWEEP_DELAY_MS } from './orderDocument.js';
 
 const LATE_APPROVAL_WINDOW_MS = DAY_MS;
-const RETRY_DELAY_PER_ELAPSED_MS = 0.25;
+const RETRY_DELAY_FACTOR = 0.5;
 
 /** True for an order that timed out: its charge may still be approved, with no webhook. */
 export function mayBeApprovedLate(order) {
@@ -21,7 +21,7 @@ function getNextSweepTime(order, now) {
   const elapsedMs = now - order.statusTimes[order.status];
   const needsLookup = mayBeApprovedLate(order) && elapsedMs < LATE_APPROVAL_WINDOW_MS;
   if (order.refundStatus !== 'pending' && !needsLookup) return null;
-  return now + clamp(Math.round(elapsedMs * RETRY_DELAY_PER_ELAPSED_MS), SWEEP_DELAY_MS, HOUR_MS);
+  return now + clamp(Math.round(elapsedMs * RETRY_DELAY_FACTOR), SWEEP_DELAY_MS, HOUR_MS);
 }
 
 function updateRefundStatus({ db, getNow }, orderId, getRefundStatus) {

@@ -5,7 +5,7 @@ import { assertActiveUser, getUserRef } from '../core/users.js';
 import { getUserCouponRef } from '../coupons/downloadCoupon.js';
 import { ErrorCode, mergeLines, ShopError } from '../domain/index.js';
 import { getOrderRef } from '../orders/orderDocument.js';
-import { getBillingKeysRef, getPaymentMethodsRef, getPinCredentialRef } from './paymentRefs.js';
+import { getBillingKeysRef, getPaymentMethodsRef } from './paymentRefs.js';
 
 function toComparableLines(lines) {
   return sortBy(mergeLines(lines), ['productId', 'optionId']);
@@ -30,19 +30,19 @@ function assertCanCreateOrder({ user, card, coupon }, request) {
 
 /**
  * Reads the documents in one round trip through `reader` (a database or transaction), and throws
- * if they refuse `request`. `existingOrder` is set if the request is a replay.
+ * if they refuse `request`. `existingOrder` is set if the request is a replay. `snapshots` has
+ * all that was read, including `prefetchRefs`.
  */
-export async function readPayerState(db, reader, request) {
+export async function readPayerState(db, reader, request, prefetchRefs = []) {
   const { userId, orderId, paymentMethodId, couponId } = request;
   const refsByName = {
     user: getUserRef(db, userId),
     existingOrder: getOrderRef(db, orderId),
     card: getPaymentMethodsRef(db, userId).doc(paymentMethodId),
     billingKey: getBillingKeysRef(db, userId).doc(paymentMethodId),
-    pinCredential: getPinCredentialRef(db, userId),
     ...(couponId && { coupon: getUserCouponRef(db, userId, couponId) }),
   };
-  const snapshots = await reader.getAll(...Object.values(refsByName));
+  const snapshots = await reader.getAll(...Object.values(refsByName), ...prefetchRefs);
   const documents = zipObject(Object.keys(refsByName), snapshots.map(toDocument));
 
   assertActiveUser(documents.user);

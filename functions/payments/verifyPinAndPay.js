@@ -6,6 +6,7 @@ import { buildPendingOrder, deriveOrderId, getOrderRef } from '../orders/orderDo
 import { reconcileOrder, settleOrder, settlePayment } from '../orders/settleOrder.js';
 import { reserveStock } from '../stock/reservations.js';
 import { readPayerState } from './payerState.js';
+import { getPinCredentialRef } from './paymentRefs.js';
 import { priceRequest } from './priceRequest.js';
 import { addPinAttemptsReset, checkPin, resetPinAttempts } from './verifyPin.js';
 
@@ -71,7 +72,8 @@ export async function verifyPinAndPay(context, { userId }, { pin, idempotencyKey
   const request = { ...input, userId, orderId, lines: mergeLines(input.lines) };
   const replayOrder = (order) => reportOutcome(context, order, reconcileOrder(context, order));
 
-  const payer = await readPayerState(context.db, context.db, request);
+  const { db } = context;
+  const payer = await readPayerState(db, db, request, [getPinCredentialRef(db, userId)]);
   if (payer.existingOrder) return replayOrder(payer.existingOrder);
   const price = await priceRequest(context, request, payer);
   await checkPin(context, userId, pin, payer.snapshots);
