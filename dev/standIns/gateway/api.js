@@ -72,7 +72,7 @@ export function createApiRouter({ ledger, apiKey, selectFault }) {
 
   function createHandler(operation) {
     return async (request, response) => {
-      const fault = selectFault(operation);
+      const fault = selectFault(operation, request.params.orderId ?? request.body?.orderId);
       if (fault === 'hang') return;
       const answer =
         fault === 'unavailable'

@@ -10,7 +10,7 @@ import { buildSignedWebhook, createWebhookSender } from './webhooks.js';
  * Tests and benchmarks inject faults through two options:
  * - `sendWebhook({ rawBody, headers })` replaces delivery to `webhookUrl`. It is awaited before
  *   the API answers.
- * - `selectFault(operation)` returns null, "unavailable" (status 503), "hang" (no effect and no
+ * - `selectFault(operation, orderId)` returns null, "unavailable" (503), "hang" (no effect and no
  *   answer) or "loseAnswer" (an effect and no answer); for "chargeCard" also "decline" or
  *   "stayProcessing" (until `ledger.approvePayment`).
  */
