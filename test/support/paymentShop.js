@@ -1,6 +1,9 @@
 // A test server with a stand-in gateway of its own, one shopper and one 50,000 won product.
-import { createProduct } from '../../dev/fixtures/catalogue.js';
-import { buildPayRequest, createPayingShopper } from '../../dev/fixtures/payments.js';
+import { countBy } from 'es-toolkit';
+import { callAs } from '../../dev/fixtures/callAs.js';
+import { createCoupon, createProduct } from '../../dev/fixtures/catalogue.js';
+import { interceptCommits } from '../../dev/fixtures/interceptCommits.js';
+import { buildPayRequest, createPayingShopper, placeOrder } from '../../dev/fixtures/payments.js';
 import { DEV_GATEWAY_CREDENTIALS } from '../../dev/stack/devClients.js';
 import { LOOPBACK_HOST } from '../../dev/stack/environment.js';
 import { startGateway } from '../../dev/standIns/gateway/index.js';
@@ -8,6 +11,9 @@ import { createGatewayClient } from '../../functions/adapters/gatewayClient.js';
 import { readDocument, readQuery } from '../../functions/core/documents.js';
 import { jobs, webhooks } from '../../functions/endpoints.js';
 import { createTestServer } from './testServer.js';
+
+/** The index of each of Pay's commits, for interceptCommit. */
+export const PAY_COMMITS = { pinAttempt: 0, order: 1, reservation: 2, settlement: 3 };
 
 /**
  * Set `faults[operation]` to inject a fault (see startGateway). Webhooks are collected in
@@ -28,7 +34,7 @@ export async function startTestGateway(testContext) {
   testContext.after(stop);
   const createClient = (options) =>
     createGatewayClient({ baseUrl: url, ...DEV_GATEWAY_CREDENTIALS, ...options });
-  return Object.assign(controls, { ledger, createClient });
+  return Object.assign(controls, { url, ledger, createClient });
 }
 
 export async function createPaymentShop(testContext, { now, product: productFields } = {}) {
@@ -46,9 +52,9 @@ export async function createPaymentShop(testContext, { now, product: productFiel
   const listPath = (path) => readQuery(server.db.collection(path));
 
   /** Pays 45,000 won for one unit of the product, unless `fields` say otherwise. */
-  function payAs(user, fields) {
+  function payAs(user, fields, context = server) {
     const request = buildPayRequest(user, { lines, expectedTotal: 45_000, ...fields });
-    return server.callAs(user, 'verifyPinAndPay', request);
+    return callAs(context, user, 'verifyPinAndPay', request);
   }
 
   return {
@@ -58,7 +64,14 @@ export async function createPaymentShop(testContext, { now, product: productFiel
     product,
     lines,
     payAs,
-    pay: (fields) => payAs(shopper, fields),
+    pay: (fields, context) => payAs(shopper, fields, context),
+    placeOrder: (options) => placeOrder(server, shopper, { lines, ...options }),
+    /** Creates a 3,000 won coupon that the shopper owns, and returns its id. */
+    async addOwnedCoupon(fields) {
+      const { id: couponId } = await createCoupon(server, fields);
+      await server.callAs(shopper, 'downloadCoupon', { couponId });
+      return couponId;
+    },
     callAsShopper: (name, data) => server.callAs(shopper, name, data),
     deliverWebhook: (webhook) => webhooks.receiveGatewayWebhook.handle(server, webhook),
     sweepAfter(durationMs) {
@@ -78,4 +91,28 @@ export async function createPaymentShop(testContext, { now, product: productFiel
         .filter((payment) => payment.status === 'approved')
         .map((payment) => payment.amount),
   };
+}
+
+/** Counts `promises` by outcome: the refusal's code, else the result's status, else "resolved". */
+export async function countOutcomes(promises) {
+  const results = await Promise.allSettled(promises);
+  return countBy(
+    results,
+    ({ reason, value }) => reason?.code ?? reason ?? value?.status ?? 'resolved',
+  );
+}
+
+/** Returns a `server` whose commit number `commitIndex` (from 0) first awaits `beforeCommit()`. */
+export function interceptCommit(server, commitIndex, beforeCommit) {
+  let nextIndex = 0;
+  const db = interceptCommits(server.db, async (commit) => {
+    nextIndex += 1;
+    if (nextIndex - 1 === commitIndex) await beforeCommit();
+    return commit();
+  });
+  return { ...server, db };
+}
+
+export function simulateCrash() {
+  throw new Error('Simulated crash');
 }
