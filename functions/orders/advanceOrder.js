@@ -19,7 +19,7 @@ function creditPoints(context, transaction, user, order) {
     id: `${order.id}_pointsCredited`,
     type: 'pointsCredited',
     subjectId: order.id,
-    values: { points: order.pointsEarned, orderNumber: order.orderNumber },
+    values: { points: order.pointsEarned },
   });
 }
 

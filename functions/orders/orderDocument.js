@@ -97,7 +97,7 @@ export function addStatusChange(context, transaction, { order, user }, changes) 
     id: `${order.id}_${status}`,
     type: 'orderStatus',
     subjectId: order.id,
-    values: { status, orderNumber: order.orderNumber },
+    values: { status, product: order.items[0].product, otherItemCount: order.items.length - 1 },
   });
   return { ...order, ...fields };
 }
