@@ -66,12 +66,12 @@ function selectReviews(product, productIndex) {
 // These reviewers have no account or order, which keeps seeding to one write batch.
 function buildReviewRecords(product, productIndex, now) {
   return selectReviews(product, productIndex).map(({ rating, text, photoCount = 0 }, index) => {
-    const authorIndex = (productIndex + index) % REVIEWS.authors.length;
+    const authors = REVIEWS.authors[/\p{Script=Hangul}/u.test(text) ? 'ko' : 'en'];
     const option = product.options[index % product.options.length];
     return {
-      userId: `demo-reviewer-${authorIndex}`,
+      userId: `demo-reviewer-${productIndex}-${index}`,
       orderId: `demo-order-${productIndex}-${index}`,
-      authorName: maskAuthorName(REVIEWS.authors[authorIndex]),
+      authorName: maskAuthorName(authors[(productIndex + index) % authors.length]),
       productId: product.id,
       product: toProductSummary(product),
       optionId: option?.id ?? null,

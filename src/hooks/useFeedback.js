@@ -40,11 +40,13 @@ export function useFeedbackActions() {
 
   async function callAndRefresh(name, request) {
     try {
-      return await backend.callFunction(name, request);
-    } finally {
-      // Also after a failure: a call that timed out may have taken effect.
-      await refreshReviewQueries(queryClient);
+      await backend.callFunction(name, request);
+    } catch (error) {
+      // A call that timed out may have taken effect. The error does not wait for this refresh.
+      refreshReviewQueries(queryClient);
+      throw error;
     }
+    await refreshReviewQueries(queryClient);
   }
 
   return {

@@ -106,6 +106,14 @@ test('a post cannot attach an upload that never finished', async (testContext) =
   await assertMediaRejected(postMedia([url]), 'contentMismatch');
 });
 
+test('a post cannot attach an upload that is due for deletion', async (testContext) => {
+  const { server, uploadFiles, postMedia } = await createUploader(testContext);
+  const mediaUrls = await uploadFiles([STUB_PHOTO]);
+  server.advanceClock(7 * DAY_MS);
+
+  await assertMediaRejected(postMedia(mediaUrls), 'expired');
+});
+
 test('an upload belongs to one post', async (testContext) => {
   const { url, postMedia } = await createPhotoInquiry(testContext);
 

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Card, Icon, Row } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useMarkAnswerRead } from '@/hooks/useInbox';
 import { radius, spacing } from '@/theme';
 import { MediaGallery } from './media/MediaGallery';
 import { ProductLink } from './ProductLink';
@@ -11,6 +12,7 @@ function Answer({ inquiry }) {
   const { t } = useTranslation('feedback');
   const { colors } = useTheme();
   const { formatDate } = useFormat();
+  useMarkAnswerRead(inquiry.id);
   return (
     <View aria-live="polite" style={[styles.answer, { backgroundColor: colors.primaryTint }]}>
       <Row gap={6}>

@@ -1,65 +1,12 @@
 // The screen on which a review or an inquiry is written.
-import { countCharacters, ErrorCode, MAX_POST_LENGTH, MIN_POST_LENGTH } from '@showcart/domain';
+import { countCharacters, MAX_POST_LENGTH, MIN_POST_LENGTH } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
-import {
-  AppText,
-  Button,
-  ErrorNotice,
-  FormField,
-  Icon,
-  ListSkeleton,
-  Notice,
-  Row,
-  Screen,
-} from '@/components';
-import { useFormat } from '@/hooks/useFormat';
-import { useIsOnline } from '@/hooks/useIsOnline';
+import { AppText, FormField, Icon, ListSkeleton, Row, Screen } from '@/components';
 import { usePostForm } from '@/hooks/usePostForm';
 import { useServerStatus } from '@/hooks/useServerStatus';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { AttachmentField } from './media/AttachmentField';
-
-function SubmitBar({ kind, form, media, picker, posting }) {
-  const { t } = useTranslation('feedback');
-  const { formatError } = useFormat();
-  const isOnline = useIsOnline();
-  const submitProps = { isLoading: posting.isPending, onPress: form.submitForm };
-
-  if (!media.uploadError) {
-    return (
-      <>
-        <ErrorNotice error={posting.error} />
-        <Button
-          label={t(media.isUploading ? 'upload.waiting' : `${kind}.submit`)}
-          disabled={!isOnline || media.isUploading || picker.isPicking}
-          {...submitProps}
-        />
-      </>
-    );
-  }
-  const isRateLimited = media.uploadError.code === ErrorCode.RATE_LIMITED;
-  const uploadMessage = t(isRateLimited ? 'upload.rateLimited' : 'upload.failedMessage');
-  return (
-    <>
-      <Notice tone="error" message={posting.error ? formatError(posting.error) : uploadMessage} />
-      <Row isWrapping>
-        <Button
-          variant="outline"
-          isFlexible
-          label={t('upload.postTextOnly')}
-          disabled={!isOnline}
-          {...submitProps}
-        />
-        <Button
-          isFlexible
-          label={t('common:retry')}
-          disabled={!isOnline || posting.isPending}
-          onPress={media.retryFailedUploads}
-        />
-      </Row>
-    </>
-  );
-}
+import { SubmitBar } from './SubmitBar';
 
 function DraftEditor({ kind, renderSubject, ...formOptions }) {
   const { t } = useTranslation('feedback');
@@ -68,7 +15,10 @@ function DraftEditor({ kind, renderSubject, ...formOptions }) {
   const isMediaEnabled = useServerStatus().data?.isMediaEnabled;
   const length = countCharacters(form.values.text.trim());
   return (
-    <Screen title={t(`${kind}.formTitle`)} footer={<SubmitBar kind={kind} {...post} />}>
+    <Screen
+      title={t(`${kind}.formTitle`)}
+      footer={<SubmitBar label={t(`${kind}.submit`)} post={post} />}
+    >
       {renderSubject(form)}
       <FormField
         form={form}

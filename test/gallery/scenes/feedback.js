@@ -55,11 +55,16 @@ async function postMediaReview({ server, shop, user }) {
   };
 }
 
-function buildTabScene(name, { path = 'products/leather-sofa', tabName, readyText, user }) {
+function buildTabScene(
+  name,
+  { path = 'products/leather-sofa', tabName, readyText, user, filterNames = [] },
+) {
   async function prepare({ page }) {
     const tab = page.getByRole('tab', { name: tabName });
     await tab.click();
     await getVisibleText(page, readyText).waitFor();
+    for (const filterName of filterNames)
+      await page.getByRole('radio', { name: filterName }).click();
     await tab.evaluate((element) => {
       element.style.scrollMarginTop = '72px';
       element.scrollIntoView();
@@ -104,6 +109,11 @@ function openPhotoInquiry({ page }) {
 
 export const scenes = [
   buildTabScene('reviews', { tabName: 'Reviews', readyText: 'Show more' }),
+  buildTabScene('reviews-filtered', {
+    tabName: 'Reviews',
+    readyText: 'Show more',
+    filterNames: ['With photos', '5 stars'],
+  }),
   buildTabScene('reviews-empty', {
     path: async ({ server }) => `products/${(await createProduct(server)).id}`,
     tabName: 'Reviews',
@@ -112,6 +122,7 @@ export const scenes = [
   buildTabScene('inquiries', { tabName: 'Inquiries', readyText: 'Answered', user: 'mina' }),
   buildTabScene('inquiries-guest', { tabName: 'Inquiries', readyText: 'Sign in to ask' }),
   buildOfficeScene('inquiries', 'inquiries', waitForText('Answer')),
+  buildOfficeScene('answered', 'inquiries', ({ page }) => getButton(page, 'Answered').click()),
   buildOfficeScene('answer', 'inquiries', async ({ page }) => {
     await openPhotoInquiry({ page });
     await getButton(page, 'Photo 1').locator('img').waitFor();
@@ -121,6 +132,7 @@ export const scenes = [
     await getButton(page, 'Photo 1').click();
   }),
   buildOfficeScene('reviews', 'reviews', waitForText('Hide')),
+  buildOfficeScene('reviews-low', 'reviews', ({ page }) => getButton(page, '1–2 stars').click()),
   buildOfficeScene('reviews-empty', 'reviews', ({ page }) => getButton(page, 'Hidden').click()),
   buildOfficeScene('hide', 'reviews', ({ page }) => getButton(page, 'Hide').first().click()),
   buildFormScene('form', waitForText('Library')),
@@ -158,11 +170,14 @@ export const scenes = [
   },
   buildPostedScene('posted', waitForText('Done')),
   buildPostedScene('delete', ({ page }) => getButton(page, 'Delete').click()),
-  buildPostedScene('viewer-photo', ({ page }) => getButton(page, 'View photo 1').click()),
   buildPostedScene('viewer-video', async ({ page }) => {
-    await getButton(page, 'View photo 1').click();
-    await getButton(page, 'Next').click();
+    await getButton(page, 'Play video').click();
     await getVisibleText(page, '2 / 2').waitFor();
+  }),
+  buildPostedScene('viewer-photo', async ({ page }) => {
+    await getButton(page, 'Play video').click();
+    await getButton(page, 'Previous').click();
+    await getVisibleText(page, '1 / 2').waitFor();
   }),
   { name: 'ask', user: 'mina', path: 'products/orchid/inquiry', prepare: waitForText('Library') },
   {

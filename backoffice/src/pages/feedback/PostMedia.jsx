@@ -5,23 +5,26 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoPlayCircle } from 'react-icons/io5';
 import { buildSignedUrlsQuery } from '../../appModules.js';
-import { Dialog, Thumbnail } from '../../components/index.js';
+import { Thumbnail } from '../../components/index.js';
 import { useServices } from '../../hooks/useServices.js';
 
-function MediaDialog({ url, title, onClose }) {
-  const sizeProps = { radius: 'md', mah: '70vh', fit: 'contain', bg: 'var(--sc-media-background)' };
+function EnlargedMedia({ url, title }) {
+  const elementProps = isVideoUrl(url)
+    ? { component: 'video', controls: true, 'aria-label': title }
+    : { alt: title };
   return (
-    <Dialog title={title} size="xl" onClose={onClose}>
-      {isVideoUrl(url) ? (
-        <Image component="video" src={url} aria-label={title} controls {...sizeProps} />
-      ) : (
-        <Image src={url} alt={title} {...sizeProps} />
-      )}
-    </Dialog>
+    <Image
+      src={url}
+      radius="md"
+      mah="60vh"
+      fit="contain"
+      bg="var(--sc-media-background)"
+      {...elementProps}
+    />
   );
 }
 
-/** The thumbnails of a review or an inquiry. Each opens at full size. */
+/** The thumbnails of a review or an inquiry. Each expands in place, beside the text. */
 export function PostMedia({ mediaUrls, isPrivate, size }) {
   const { t } = useTranslation('feedback');
   const [openIndex, setOpenIndex] = useState(null);
@@ -47,7 +50,8 @@ export function PostMedia({ mediaUrls, isPrivate, size }) {
           key={mediaUrl}
           aria-label={getTitle(index)}
           disabled={!urls}
-          onClick={() => setOpenIndex(index)}
+          aria-expanded={index === openIndex}
+          onClick={() => setOpenIndex(index === openIndex ? null : index)}
         >
           {isVideoUrl(mediaUrl) ? (
             <ThemeIcon variant="light" size={size} radius="sm" display="flex">
@@ -59,11 +63,7 @@ export function PostMedia({ mediaUrls, isPrivate, size }) {
         </UnstyledButton>
       ))}
       {urls && openIndex !== null && (
-        <MediaDialog
-          url={urls[openIndex]}
-          title={getTitle(openIndex)}
-          onClose={() => setOpenIndex(null)}
-        />
+        <EnlargedMedia url={urls[openIndex]} title={getTitle(openIndex)} />
       )}
     </Group>
   );
