@@ -17,6 +17,11 @@ for (const name of readdirSync('rules').filter((file) => file.endsWith('.json'))
     ...JSON.parse(readFileSync(`rules/${name}`, 'utf8')).indexes.map(describeIndex),
   ); // SCAFFOLD
 
+// Search has only equality filters, which Firestore serves by merging single-field indexes.
+function isSearchIndex({ fields }) {
+  return fields.some((field) => field.fieldPath.startsWith('searchTokens.'));
+}
+
 /** Lists the indexes that a query on `projectId` needed and firestore.indexes.json lacks. */
 export async function listMissingIndexes(projectId) {
   const database = `projects/${projectId}/databases/(default)`;
@@ -25,6 +30,7 @@ export async function listMissingIndexes(projectId) {
   if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
   const { reports = [] } = await response.json();
   return reports
+    .filter(({ index }) => !isSearchIndex(index))
     .map(({ index }) => describeIndex({ ...index, collectionGroup: index.name.split('/').at(-3) }))
     .filter((description) => !declaredIndexes.includes(description));
 }

@@ -18,7 +18,7 @@ export function DigitBoxes({ value, isMasked }) {
   return (
     <View
       accessible
-      role="img"
+      role="status"
       aria-live="polite"
       aria-label={t('digitsEntered', { length: value.length })}
       style={styles.display}
