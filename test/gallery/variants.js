@@ -19,6 +19,8 @@ export const VARIANTS = [
 export async function applyVariant(page, { colorScheme, language, viewport }) {
   if (viewport) await page.setViewportSize(viewport);
   await page.emulateMedia({ colorScheme });
+  // The media query's event fires with the next frame, and a render before it would drop it.
+  await page.evaluate(() => new Promise(requestAnimationFrame));
   await page.evaluate((languageTag) => {
     Object.defineProperty(navigator, 'language', { value: languageTag, configurable: true });
     Object.defineProperty(navigator, 'languages', { value: [languageTag], configurable: true });

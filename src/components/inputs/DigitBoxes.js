@@ -13,7 +13,7 @@ export function DigitBoxes({ value, isMasked }) {
   const { colors } = useTheme();
   const text = isMasked ? MASK_CHARACTER.repeat(value.length) : value;
   const borderColors = Array.from({ length: PIN_LENGTH }, (_, index) =>
-    index === value.length ? colors.primary : colors.border,
+    index === value.length ? colors.primary : colors.controlBorder,
   );
   return (
     <View
@@ -55,9 +55,11 @@ const styles = StyleSheet.create({
     height: 54,
     margin: 0,
     padding: 0,
-    borderWidth: 2,
-    borderBottomWidth: 2,
+    borderWidth: 1.5,
+    borderBottomWidth: 1.5,
     borderRadius: 12,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
     fontFamily: fonts.bold,
     fontWeight: 'normal',
   },

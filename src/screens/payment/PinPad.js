@@ -28,7 +28,7 @@ export function PinPad({ title, subtitle, isPending, disabled, renderStatus, onC
 
   return (
     <View style={styles.pad}>
-      <View style={styles.centered}>
+      <View style={[styles.centered, styles.heading]}>
         {height >= MIN_WINDOW_HEIGHT_FOR_ICON && (
           <Icon name="shield-checkmark" size={42} color="primary" />
         )}
@@ -62,6 +62,7 @@ export function PinPad({ title, subtitle, isPending, disabled, renderStatus, onC
 const styles = StyleSheet.create({
   pad: { gap: spacing.sm },
   centered: { alignItems: 'center', justifyContent: 'center', gap: 2 },
+  heading: { marginBottom: spacing.sm },
   title: { marginHorizontal: sizes.touchTarget },
   status: { minHeight: 40 },
 });
