@@ -110,6 +110,23 @@ test('the schedule opens at the live show, and "On air" returns to it', async ({
   await expect(getButton(page, 'On air')).toBeHidden();
 });
 
+test("a swipe turns Home's banner to the next show, and opens nothing", async ({
+  page,
+  server,
+}) => {
+  await createLampShows(server, [buildPeriod(-30, 30), buildPeriod(31, 60)]);
+  const currentCard = page.getByRole('group', { name: 'Dome pendant lamp' });
+  await openApp(page);
+
+  await currentCard.hover({ position: { x: 330, y: 90 } });
+  await page.mouse.down();
+  await page.mouse.move(40, 160, { steps: 20 });
+  await page.mouse.up();
+
+  await expect(getButton(page, 'Back to the first show')).toBeVisible();
+  await expect(currentCard).toContainText('Up next');
+});
+
 test("a guest's Remind me carries on after sign-in, and survives a restart", async ({
   page,
   server,

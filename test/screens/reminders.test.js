@@ -34,7 +34,8 @@ function renderWithReminders({ slots = [NEXT_SHOW], remindedSlots = slots, ...op
 
 async function pressRemindMe() {
   await screen.findByText('Good evening, Mina');
-  fireEvent.press((await findShow('Two-person tent')).getByLabelText('Remind me'));
+  const button = (await findShow('Two-person tent')).getByLabelText('Remind me');
+  await act(async () => fireEvent.press(button));
 }
 
 function waitForNotifyTimes(expectedTimes) {
@@ -214,6 +215,15 @@ test('turning reminder notifications off cancels them', async () => {
 
   const data = { notificationSettings: { ...USER.notificationSettings, reminders: false } };
   await act(() => backend.commitWrites([{ type: 'update', path: `users/${USER_ID}`, data }]));
+
+  await waitForNotifyTimes([]);
+});
+
+test('signing out cancels the notifications', async () => {
+  const { authService } = await renderWithReminders();
+  await waitForNotifyTimes([parseTime('07 20:50')]);
+
+  await act(async () => authService.signOut());
 
   await waitForNotifyTimes([]);
 });

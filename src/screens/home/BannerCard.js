@@ -1,16 +1,37 @@
 import { formatClockTime, getSlotState, HOUR_MS } from '@showcart/domain';
+import { useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Countdown, ProductImage, Row } from '@/components';
 import { useClockValue } from '@/context/ClockContext';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
-import { OfferArea, OfferFooter } from '@/screens/schedule/Offer';
+import { OfferArea, OfferFooter, useOpenProduct } from '@/screens/schedule/Offer';
 import { RemindButton } from '@/screens/schedule/RemindButton';
 import { SlotBadge } from '@/screens/schedule/SlotBadge';
 import { SlotProgress } from '@/screens/schedule/SlotProgress';
 import { WatchButton } from '@/screens/schedule/WatchButton';
 import { radius, spacing } from '@/theme';
+
+export const SWIPE_THRESHOLD = 10;
+
+/** Press handlers that ignore a swipe, which ends on the card because the card moves with it. */
+function useTapHandlers(onTap) {
+  const pressRef = useRef({ startX: 0, endX: 0 });
+  return {
+    onPressIn({ nativeEvent: { pageX } }) {
+      pressRef.current = { startX: pageX, endX: pageX };
+    },
+    onPressOut({ nativeEvent: { pageX } }) {
+      pressRef.current.endX = pageX;
+    },
+    onPress() {
+      const { startX, endX } = pressRef.current;
+      const isSwipe = Math.abs(endX - startX) > SWIPE_THRESHOLD;
+      if (!isSwipe) onTap();
+    },
+  };
+}
 
 /** The time left while live, a countdown within an hour of the start, else the day and time. */
 function TimeBadge({ slot, isLive }) {
@@ -39,15 +60,17 @@ export function BannerCard({ slot, isCurrent, onDetailsLayout }) {
   const product = productsById.get(slot.productId);
   const name = localizeField(product, 'name');
   const isLive = getSlotState(slot, slotTime) === 'live';
+  const tapHandlers = useTapHandlers(useOpenProduct(product));
   const tabIndex = isCurrent ? 0 : -1;
   return (
     <OfferArea
       product={product}
       label={name}
       style={[styles.card, { backgroundColor: colors.card }]}
+      {...tapHandlers}
     >
       <View style={styles.photo}>
-        <ProductImage uri={product.images[0]} style={StyleSheet.absoluteFill} />
+        <ProductImage uri={product.images[0]} style={StyleSheet.absoluteFill} draggable={false} />
         <Row isSpread isWrapping>
           <SlotBadge slot={slot} />
           <TimeBadge slot={slot} isLive={isLive} />

@@ -10,11 +10,10 @@ import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, sizes, spacing } from '@/theme';
-import { BannerCard } from './BannerCard';
+import { BannerCard, SWIPE_THRESHOLD } from './BannerCard';
 
 export const BANNER_PHOTO_HEIGHT = 180;
 const MIN_DETAILS_HEIGHT = 93;
-const SWIPE_THRESHOLD = 10;
 
 /** Leaves vertical drags to the page. */
 function configurePanGesture(gesture) {

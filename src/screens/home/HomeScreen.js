@@ -41,8 +41,8 @@ export function HomeScreen() {
           <View style={[styles.body, { backgroundColor: colors.background }]}>
             <DueReminders />
             <Shortcuts />
-            <BiometricOffer />
             <HomeRails />
+            <BiometricOffer />
           </View>
         </ScrollView>
       </LinearGradient>

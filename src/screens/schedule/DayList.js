@@ -4,7 +4,7 @@ import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaFrame } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, Icon, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
@@ -13,7 +13,6 @@ import { radius, shadows, sizes, spacing } from '@/theme';
 import { SlotList } from './SlotList';
 import { useDayAirings } from './useDayAirings';
 
-// A screen this tall also has room for the show before: a viewer often wants what has just ended.
 const MIN_TALL_SCREEN_HEIGHT = 780;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 25, minimumViewTime: 150 };
 
@@ -42,13 +41,19 @@ function findAnchorIndex(airings, { linkedSlot, isToday, slotTime }) {
   return Math.min(pastCount, airings.length - 1);
 }
 
+/** A tall screen has room for the show before: a viewer often wants what has just ended. */
+function useLeadingRowCount() {
+  const { height } = useSafeAreaFrame();
+  const { top, bottom } = useSafeAreaInsets();
+  return useIsStackedLayout() || height - top - bottom < MIN_TALL_SCREEN_HEIGHT ? 0 : 1;
+}
+
 export function DayList({ selection, emptyState }) {
   const { dayKey, filter, linkedSlot, resetSelection } = selection;
   const { slots, slotTime, todayKey } = useSchedule();
   const airings = useDayAirings(dayKey, filter);
   const isMotionReduced = useReducedMotion();
-  const { height } = useSafeAreaFrame();
-  const leadingRowCount = useIsStackedLayout() || height < MIN_TALL_SCREEN_HEIGHT ? 0 : 1;
+  const leadingRowCount = useLeadingRowCount();
   const listRef = useRef(null);
   const [isListLoaded, setIsListLoaded] = useState(false);
   const [viewableIndexes, setViewableIndexes] = useState(null);

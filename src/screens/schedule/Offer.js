@@ -8,7 +8,7 @@ import { useSchedule } from '@/context/ScheduleContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 
-function useOpenProduct(product) {
+export function useOpenProduct(product) {
   const navigation = useNavigation();
   return () => navigation.navigate('Product', { productId: product.id });
 }

@@ -7,7 +7,10 @@ export function listBackendUrls() {
 }
 
 export async function enableAirplaneMode(context) {
-  await context.route(`${getAddresses().urls.app}/**`, async (route) =>
+  const origin = getAddresses().urls.app;
+  // Chromium does not know that a fulfilled page is local, and would ask before it calls loopback.
+  await context.grantPermissions(['local-network-access'], { origin });
+  await context.route(`${origin}/**`, async (route) =>
     route.fulfill({ response: await route.fetch() }),
   );
   await context.setOffline(true);
