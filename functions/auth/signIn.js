@@ -23,7 +23,7 @@ async function verifyUnrevokedToken(auth, idToken) {
 }
 
 export async function verifySignInCode(context, caller, input) {
-  await consumeSignInCode(context, input);
+  await consumeSignInCode(context, caller, input);
   const user = await findOrCreateAccount(context, input.destination);
   assertActiveUser(user);
   const claims = { codeVerifiedAt: context.getNow() };

@@ -19,6 +19,7 @@ const MAX_CODE_ATTEMPTS = 5;
 const CALLER_LIMIT = { name: 'codesPerCaller', maxCount: 60, windowMs: 10 * MINUTE_MS };
 const DESTINATION_LIMIT = { name: 'codesPerDestination', maxCount: 5, windowMs: 10 * MINUTE_MS };
 const DAILY_DESTINATION_LIMIT = { name: 'dailyCodes', maxCount: 30, windowMs: DAY_MS };
+const CHECK_LIMIT = { name: 'codeChecks', maxCount: 300, windowMs: 10 * MINUTE_MS };
 
 function computeKeyedHash({ keys }, text) {
   return createHmac('sha256', keys.signInCode).update(text).digest('hex');
@@ -65,7 +66,8 @@ export async function sendSignInCode(context, caller, { destination, language })
 }
 
 /** Uses up the code, or throws CODE_WRONG or CODE_EXPIRED. */
-export async function consumeSignInCode(context, { destination, code }) {
+export async function consumeSignInCode(context, caller, { destination, code }) {
+  await enforceRateLimit(context, CHECK_LIMIT, caller.ipAddress);
   const codeRef = getCodeRef(context, destination);
   const submittedHash = Buffer.from(hashCode(context, destination, code));
 

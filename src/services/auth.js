@@ -1,4 +1,5 @@
 // The signed-in session, over Firebase Authentication.
+import { ErrorCode, ShopError } from '@showcart/domain';
 import {
   beforeAuthStateChanged,
   inMemoryPersistence,
@@ -11,6 +12,16 @@ import {
   signOut,
 } from 'firebase/auth';
 import { exchangeRefreshToken } from './secureToken';
+
+const PROVIDER_REFUSAL_REASONS = {
+  'auth/account-exists-with-different-credential': 'hasCodeAccount',
+  'auth/user-mismatch': 'otherAccount',
+};
+
+function throwProviderError(error) {
+  const reason = PROVIDER_REFUSAL_REASONS[error.code];
+  throw reason ? new ShopError(ErrorCode.FORBIDDEN, { reason }) : error;
+}
 
 function buildCredential({ providerId, idToken, rawNonce }) {
   return new OAuthProvider(providerId).credential({ idToken, rawNonce });
@@ -39,7 +50,7 @@ export function createAuthService({ auth, authPersistence, backend, secureTokenU
       await backend.callFunction('completeProviderSignIn', { idToken: await user.getIdToken() });
     });
     try {
-      await signInWithCredential(auth, buildCredential(providerToken));
+      await signInWithCredential(auth, buildCredential(providerToken)).catch(throwProviderError);
     } finally {
       unsubscribe();
     }
@@ -53,7 +64,9 @@ export function createAuthService({ auth, authPersistence, backend, secureTokenU
     signInWithRefreshToken,
     signInWithProvider,
     reSignInWithProvider: (providerToken) =>
-      reauthenticateWithCredential(auth.currentUser, buildCredential(providerToken)),
+      reauthenticateWithCredential(auth.currentUser, buildCredential(providerToken)).catch(
+        throwProviderError,
+      ),
     isProviderLinked: () =>
       auth.currentUser?.providerData.some(({ providerId }) => providerId.startsWith('oidc.')),
     getRefreshToken: () => auth.currentUser.refreshToken,

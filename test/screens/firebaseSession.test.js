@@ -105,6 +105,15 @@ test('a second refusal signs out with no further refresh', async () => {
   expect(auth.currentUser).toBeNull();
 });
 
+test('a provider sign-in to an address that signs in by code gives that reason', async () => {
+  const { authService } = await startApp();
+  endpoints.signInWithIdp = () => [200, { needConfirmation: true }];
+
+  const signIn = authService.signInWithProvider({ providerId: 'oidc.id', idToken: 'id-token' });
+
+  await expect(signIn).rejects.toMatchObject({ details: { reason: 'hasCodeAccount' } });
+});
+
 describe.each([
   ['TOKEN_EXPIRED', 'UNAUTHENTICATED'],
   ['USER_DISABLED', 'ACCOUNT_DELETED'],

@@ -1,7 +1,9 @@
 // The My page tab. A guest sees what an account offers, and the rows that need none.
 import { useTranslation } from 'react-i18next';
-import { Card, GroupLabel, IconButton, ListSkeleton, Screen, ScreenHeader } from '@/components';
+import { Card, GroupLabel, IconButton, QueryState, Screen, ScreenHeader } from '@/components';
 import { useSession } from '@/context/SessionContext';
+import { useLiveQuery } from '@/hooks/useSourceQuery';
+import { getUserSource } from '@/services/users';
 import { PointsCard } from '../orders/PointsCard';
 import { AccountRows } from './AccountRows';
 import { ActivityTiles } from './ActivityTiles';
@@ -14,6 +16,7 @@ import { ShopperRows } from './ShopperRows';
 export function MyPageScreen({ navigation }) {
   const { t } = useTranslation('account');
   const { userId, user } = useSession();
+  const userQuery = useLiveQuery(userId ? getUserSource(userId) : null);
   const settingsButton = (
     <IconButton
       icon="settings-outline"
@@ -33,7 +36,7 @@ export function MyPageScreen({ navigation }) {
   return (
     <Screen header={header}>
       {!userId && <GuestWelcome />}
-      {userId && !user && <ListSkeleton />}
+      {userId && !user && <QueryState query={userQuery}>{() => null}</QueryState>}
       {user && (
         <>
           <PointsCard

@@ -26,6 +26,13 @@ export function CodeField({ value, onChange }) {
 }
 
 const styles = StyleSheet.create({
-  // iOS delivers no touch to a view whose opacity is 0.01 or less.
-  input: { position: 'absolute', width: '100%', height: '100%', opacity: 0.02 },
+  input: {
+    position: 'absolute',
+    width: '100%',
+    height: '100%',
+    // iOS delivers no touch to a view whose opacity is 0.01 or less.
+    opacity: 0.02,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

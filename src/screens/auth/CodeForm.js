@@ -7,8 +7,10 @@ import {
   SIGN_IN_CODE_LIFETIME_MS,
 } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Countdown, ErrorNotice, Notice } from '@/components';
 import { useClockValue } from '@/context/ClockContext';
+import { sizes } from '@/theme';
 import { CodeField } from './CodeField';
 
 const RESEND_DELAY_MS = 20 * SECOND_MS;
@@ -18,12 +20,11 @@ export function CodeForm({ codeSignIn: { sentCode, code, changeCode, sendAction,
   const { t } = useTranslation('auth');
   const { destination, sentAt } = sentCode;
   const expiresAt = sentAt + SIGN_IN_CODE_LIFETIME_MS;
+  const resendAt = sentAt + RESEND_DELAY_MS;
   const error = sendAction.error ?? verifyAction.error;
   const hasTimedOut = useClockValue((now) => now >= expiresAt);
   const isExpired = hasTimedOut || verifyAction.error?.code === ErrorCode.CODE_EXPIRED;
-  const resendDelaySeconds = useClockValue((now) =>
-    isExpired ? 0 : Math.max(0, Math.ceil((sentAt + RESEND_DELAY_MS - now) / SECOND_MS)),
-  );
+  const canResend = useClockValue((now) => now >= resendAt) || isExpired;
 
   return (
     <>
@@ -42,15 +43,27 @@ export function CodeForm({ codeSignIn: { sentCode, code, changeCode, sendAction,
         isLoading={verifyAction.isPending}
         onPress={() => verifyAction.run(code)}
       />
-      <Button
-        variant="tinted"
-        label={t(resendDelaySeconds > 0 ? 'code.resendIn' : 'code.resend', {
-          seconds: resendDelaySeconds,
-        })}
-        disabled={resendDelaySeconds > 0}
-        isLoading={sendAction.isPending}
-        onPress={() => sendAction.run(destination)}
-      />
+      <View style={styles.resend}>
+        {canResend ? (
+          <Button
+            variant="tinted"
+            label={t('code.resend')}
+            isLoading={sendAction.isPending}
+            onPress={() => sendAction.run(destination)}
+          />
+        ) : (
+          <Countdown
+            endAt={resendAt}
+            textKey="auth:code.resendIn"
+            color="textSecondary"
+            align="center"
+          />
+        )}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  resend: { minHeight: sizes.mainButton, justifyContent: 'center' },
+});

@@ -1,11 +1,12 @@
 import { useTranslation } from 'react-i18next';
-import { Button, ErrorNotice } from '@/components';
+import { Button, ErrorNotice, Notice } from '@/components';
 import { useProviderSignIn } from '@/hooks/useProviderSignIn';
 
 /** Renders nothing where the shop, or the signed-in account, has no identity provider. */
 export function ProviderButton({ onSignedIn }) {
   const { t } = useTranslation('auth');
   const { providerName, signInAction } = useProviderSignIn({ onSignedIn });
+  const refusalReason = signInAction.error?.details.reason;
   if (!providerName) return null;
   return (
     <>
@@ -15,7 +16,11 @@ export function ProviderButton({ onSignedIn }) {
         isLoading={signInAction.isPending}
         onPress={signInAction.run}
       />
-      <ErrorNotice error={signInAction.error} />
+      {refusalReason ? (
+        <Notice tone="error" message={t(`providerRefusal.${refusalReason}`)} />
+      ) : (
+        <ErrorNotice error={signInAction.error} />
+      )}
     </>
   );
 }
