@@ -3,6 +3,7 @@ import { readDocument } from '../core/documents.js';
 import { assertActiveUser, getUserRef } from '../core/users.js';
 import { buildUser, ErrorCode, normalizeDestination, ShopError } from '../domain/index.js';
 import { findOrCreateAccount } from './accounts.js';
+import { getProviderIdentity, getProviderIdentityRef } from './reSignIn.js';
 import { consumeSignInCode } from './signInCodes.js';
 
 const CODES_BY_TOKEN_ERROR = {
@@ -47,8 +48,12 @@ export async function completeProviderSignIn({ auth, db, getNow }, caller, { idT
   const userRef = getUserRef(db, token.uid);
   await db.runTransaction(async (transaction) => {
     const user = await readDocument(userRef, transaction);
-    if (user) assertActiveUser(user);
-    else transaction.create(userRef, buildUser({ userId: token.uid, email, now: getNow() }));
+    if (user) {
+      assertActiveUser(user);
+      return;
+    }
+    transaction.create(userRef, buildUser({ userId: token.uid, email, now: getNow() }));
+    transaction.create(getProviderIdentityRef(db, token.uid), getProviderIdentity(token));
   });
   return {};
 }

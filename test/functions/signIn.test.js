@@ -99,6 +99,30 @@ test('a provider sign-in can reset the PIN', async (testContext) => {
   await assert.doesNotReject(server.callAs(caller, 'setPin', { pin: NEW_PIN }));
 });
 
+/** The caller after it has linked another identity to its account and signed in with it. */
+function switchIdentity({ id, claims }, providerId) {
+  const firebase = { sign_in_provider: providerId, identities: { [providerId]: ['other'] } };
+  return { id, claims: { auth_time: claims.auth_time, firebase } };
+}
+
+const ACCOUNT_CREATORS = {
+  code: (server) => signInWithCode(server, createUniqueEmail()),
+  provider: createProviderAccount,
+};
+
+for (const [kind, createAccount] of Object.entries(ACCOUNT_CREATORS)) {
+  test(`an identity linked later to a ${kind} account cannot reset the PIN`, async (testContext) => {
+    const server = createTestServer(testContext);
+    const caller = await createAccount(server);
+    await server.callAs(caller, 'setPin', { pin: TEST_PIN });
+
+    for (const providerId of ['password', 'phone', 'oidc.demo']) {
+      const reset = server.callAs(switchIdentity(caller, providerId), 'setPin', { pin: NEW_PIN });
+      await assert.rejects(reset, { code: 'RE_SIGN_IN_REQUIRED' }, providerId);
+    }
+  });
+}
+
 test('a biometric sign-in opens the same account', async (testContext) => {
   const server = createTestServer(testContext);
   const codeCaller = await signInWithCode(server, createUniqueEmail());
