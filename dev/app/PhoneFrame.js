@@ -17,6 +17,11 @@ const PANEL_POSITION = {
 // Korean wraps between words, as it does on a phone.
 const TEXT_CSS = 'body { word-break: keep-all; }';
 
+// A covered screen keeps its layout, as on a phone. Otherwise a list would lose its position.
+const COVERED_SCREEN_CSS = `[aria-hidden=true][style*="display: none"] {
+  display: flex !important; visibility: hidden;
+}`;
+
 // A modal mounts beside #root with fixed positioning. A transform confines it to the frame.
 const FRAMED_MODAL_CSS = `body > div:not(#root):has([aria-modal]) {
   position: fixed; top: 50%; left: 50%; transform: translate(-50%, -50%); overflow: hidden;
@@ -28,7 +33,7 @@ export function PhoneFrame({ children }) {
   const isFramed = width >= MIN_FRAMED_WINDOW_WIDTH;
   return (
     <View style={[styles.fill, isFramed && styles.window]}>
-      <style>{TEXT_CSS + (isFramed ? FRAMED_MODAL_CSS : '')}</style>
+      <style>{TEXT_CSS + COVERED_SCREEN_CSS + (isFramed ? FRAMED_MODAL_CSS : '')}</style>
       <View style={[styles.fill, isFramed && styles.phone]}>{children}</View>
       {width >= MIN_PANEL_WINDOW_WIDTH && <DevPanel style={PANEL_POSITION} />}
     </View>
