@@ -18,12 +18,12 @@ function renderWithMessages(messages, route) {
 
 test.each([
   [
-    /^On its way/,
-    { type: 'orderStatus', values: { status: 'shipped', orderNumber: '280107-K4M9-2XQ7' } },
+    /^On its way.*Dome pendant lamp and 2 more/,
+    { type: 'orderStatus', values: { status: 'shipped', product: PRODUCT, otherItemCount: 2 } },
     { name: 'OrderDetail', params: { orderId: 'subject' } },
   ],
   [
-    /^Your inquiry has an answer/,
+    /^Inquiry answered/,
     { type: 'inquiryAnswered', values: { product: PRODUCT } },
     { name: 'Inquiry', params: { inquiryId: 'subject' } },
   ],

@@ -18,7 +18,7 @@ export function DeletionProofSheet({ onClose }) {
   }
 
   return (
-    <Sheet title={t('proofTitle')} isTitleHidden={usesPin} onClose={onClose}>
+    <Sheet title={t('proofTitle')} isTitleHidden onClose={onClose}>
       {usesPin ? (
         <>
           <PinEntry
@@ -32,8 +32,8 @@ export function DeletionProofSheet({ onClose }) {
         </>
       ) : (
         <>
+          <ReSignInForm title={t('proofTitle')} onVerified={() => deleteAction.run({})} />
           <ErrorNotice error={deleteAction.error} />
-          <ReSignInForm onVerified={() => deleteAction.run({})} />
         </>
       )}
     </Sheet>

@@ -3,22 +3,17 @@ import { useNavigation } from '@react-navigation/native';
 import { formatClockTime } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, Card, IconTile, Row, Touchable } from '@/components';
+import { AppText, Badge, Card, IconTile, ProductImage, Row, Touchable } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { useTodayKey } from '@/hooks/useTime';
 import { spacing } from '@/theme';
 
-// Keyed by the message's type or, for an order update, by the order's status.
+const THUMBNAIL_SIZE = 60;
+
+// The other types are about a product, and show its photo.
 const ICON_TILES = {
-  paid: { icon: 'card-outline', tone: 'success' },
-  failed: { icon: 'alert-circle-outline', tone: 'error' },
-  preparing: { icon: 'cube-outline' },
-  shipped: { icon: 'car-outline' },
-  delivered: { icon: 'home-outline', tone: 'success' },
-  cancelled: { icon: 'arrow-undo-outline', tone: 'warning' },
   pointsCredited: { icon: 'sparkles-outline' },
-  inquiryAnswered: { icon: 'chatbubble-ellipses-outline' },
   pinChanged: { icon: 'shield-checkmark-outline', tone: 'warning' },
 };
 
@@ -31,6 +26,11 @@ function getSubjectRoute({ type, subjectId }) {
   }[type];
 }
 
+function Thumbnail({ type, product }) {
+  if (product) return <ProductImage uri={product.images[0]} size={THUMBNAIL_SIZE} />;
+  return <IconTile {...ICON_TILES[type]} size={THUMBNAIL_SIZE} />;
+}
+
 export function InboxMessage({ message, onRead }) {
   const { t } = useTranslation('account', { keyPrefix: 'inbox' });
   const { formatRelativeDay, localizeField } = useFormat();
@@ -38,29 +38,33 @@ export function InboxMessage({ message, onRead }) {
   const todayKey = useTodayKey();
   const isStacked = useIsStackedLayout();
   const { type, values, isRead, createdAt } = message;
-  const kind = type === 'orderStatus' ? values.status : type;
-  // A newer server may send a kind that this version of the app does not know.
-  if (!ICON_TILES[kind]) return null;
-  const textValues = {
-    ...values,
-    product: values.product && localizeField(values.product, 'name'),
-  };
+  const { product, status, otherItemCount } = values;
+  const subjectRoute = getSubjectRoute(message);
+  // A newer server may send a type that this version of the app does not know.
+  if (!subjectRoute) return null;
+
+  const title = t(`${type}.${status ?? 'title'}`, values);
+  const body = t(`${type}.body`, {
+    productName: product && localizeField(product, 'name'),
+    otherItemCount,
+    context: otherItemCount > 0 ? 'more' : undefined,
+  });
 
   function openMessage() {
     if (!isRead) onRead(message);
-    navigation.navigate(...getSubjectRoute(message));
+    navigation.navigate(...subjectRoute);
   }
 
   return (
     <Touchable onPress={openMessage}>
       <Card style={styles.card}>
-        {!isStacked && <IconTile {...ICON_TILES[kind]} />}
+        {!isStacked && <Thumbnail type={type} product={product} />}
         <View style={styles.text}>
           <Row isSpread>
-            <AppText variant="bodyStrong">{t(`${kind}.title`, textValues)}</AppText>
+            <AppText variant="bodyStrong">{title}</AppText>
             {!isRead && <Badge tone="primary" label={t('unread')} />}
           </Row>
-          <AppText variant="caption">{t(`${kind}.body`, textValues)}</AppText>
+          <AppText variant="caption">{body}</AppText>
           <AppText variant="caption" color="textSecondary">
             {formatRelativeDay(createdAt, todayKey)} {formatClockTime(createdAt)}
           </AppText>
