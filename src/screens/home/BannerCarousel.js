@@ -1,5 +1,5 @@
 // The shows as swipeable cards. It never advances by itself, so the live price stays in view.
-import { formatClockTime } from '@showcart/domain';
+import { formatClockTime, getDayKey } from '@showcart/domain';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -42,11 +42,14 @@ function PageDots({ slots, currentIndex }) {
 /** Names the following show and turns to it: the alternative to a swipe. */
 function NextPageButton({ slots, currentIndex, onSelect }) {
   const { t } = useTranslation('home');
-  const { localizeField } = useFormat();
-  const { productsById } = useSchedule();
+  const { formatRelativeDay, localizeField } = useFormat();
+  const { productsById, todayKey } = useSchedule();
   const nextIndex = (currentIndex + 1) % slots.length;
   const nextSlot = slots[nextIndex];
-  const label = t(nextIndex === 0 ? 'banner.first' : 'banner.next', {
+  const nextKey =
+    getDayKey(nextSlot.startAt) === todayKey ? 'banner.next' : 'banner.nextOnLaterDay';
+  const label = t(nextIndex === 0 ? 'banner.first' : nextKey, {
+    day: formatRelativeDay(nextSlot.startAt, todayKey),
     time: formatClockTime(nextSlot.startAt),
     name: localizeField(productsById.get(nextSlot.productId), 'name'),
   });
@@ -103,6 +106,8 @@ export function BannerCarousel({ slots }) {
         renderItem={renderCard}
         keyExtractor={(slot) => slot.id}
         loop={false}
+        // "page" springs back from a slow drag, however far it went.
+        snapMode="nearest"
         style={{ width, height: BANNER_PHOTO_HEIGHT + detailsHeight }}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setCurrentIndex}

@@ -46,7 +46,7 @@ export const scenes = [
     path: '',
     async prepare({ page }) {
       await page.getByText(/^Your show is on air/).waitFor();
-      await page.getByRole('button', { name: /^Next at/ }).click();
+      await page.getByRole('button', { name: /^Next/ }).click();
     },
   },
   { name: 'home-offline', path: '', prepare: goOffline },
@@ -115,7 +115,7 @@ export const scenes = [
     async prepare({ page }) {
       await updateDeviceSettings(page, { isNotificationsRefused: true });
       await page.getByText(/, Mina$/).waitFor();
-      await page.getByRole('button', { name: /^Next at/ }).click();
+      await page.getByRole('button', { name: /^Next/ }).click();
       await getButton(page.getByRole('group').filter({ hasText: 'Up next' }), 'Remind me').click();
       await page.getByText(/^Reminder saved/).waitFor();
       await getButton(page, 'Reminders').click();
