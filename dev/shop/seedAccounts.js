@@ -60,14 +60,14 @@ const FULFILMENT_STEPS = [
   { status: 'delivered', delayHours: 49.3 },
 ];
 
-function setContextTime(context, time) {
+function createContextAt(context, time) {
   return { ...context, getNow: () => time };
 }
 
 async function seedOrder(context, user, { hoursAgo, status, lines, ...request }) {
   const createdAt = context.getNow() - hoursAgo * HOUR_MS;
   const getContextAfter = (hours) =>
-    setContextTime(context, createdAt + Math.round(hours * HOUR_MS));
+    createContextAt(context, createdAt + Math.round(hours * HOUR_MS));
   const { id: orderId } = await placeOrder(getContextAfter(0), user, {
     ...request,
     lines: lines.map((line) => ({ quantity: 1, ...line })),
@@ -79,13 +79,22 @@ async function seedOrder(context, user, { hoursAgo, status, lines, ...request })
   }
 }
 
+async function markOldMessagesRead({ db, getNow }, user) {
+  const inbox = getUserRef(db, user.id).collection('inbox');
+  const { docs } = await inbox.where('createdAt', '<', getNow() - DAY_MS).get();
+  const batch = db.batch();
+  for (const { ref } of docs) batch.update(ref, { isRead: true });
+  await batch.commit();
+}
+
 async function seedShopper(context, { profile, couponIds, wishedIds, orders }) {
-  const signUpContext = setContextTime(context, context.getNow() - ACCOUNT_AGE_MS);
+  const signUpContext = createContextAt(context, context.getNow() - ACCOUNT_AGE_MS);
   const user = await createPayingShopper(signUpContext, profile);
   for (const couponId of couponIds) {
     await callAs(signUpContext, user, 'downloadCoupon', { couponId });
   }
   for (const order of orders) await seedOrder(context, user, order);
+  await markOldMessagesRead(context, user);
 
   const wishes = getUserRef(context.db, user.id).collection('wishes');
   await Promise.all(

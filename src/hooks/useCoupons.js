@@ -1,5 +1,5 @@
 // Coupons to download, and the shopper's own.
-import { getDayStart, listCouponOffers } from '@showcart/domain';
+import { getDayStart, getUserCouponState, listCouponOffers } from '@showcart/domain';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useSession } from '@/context/SessionContext';
 import { downloadCoupon, getUserCouponsSource } from '@/services/coupons';
@@ -34,5 +34,8 @@ export function useUserCoupons(state) {
   const { userId } = useSession();
   const { data: userCoupons = [] } = useUnexpiredUserCoupons();
   const now = useBoundaryTime([getDayStart(useTodayKey()), ...listExpiryTimes(userCoupons)]);
-  return useLivePagedQuery(getUserCouponsSource(userId, state, now));
+  const query = useLivePagedQuery(getUserCouponsSource(userId, state, now));
+  // A stored copy of the list may predate an expiry.
+  const data = query.data?.filter((coupon) => getUserCouponState(coupon, now) === state);
+  return { ...query, data };
 }

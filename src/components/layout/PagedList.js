@@ -29,6 +29,8 @@ export function PagedList({ query, emptyState, skeleton, nextPageSkeleton, ...li
       {(documents) => (
         <FlatList
           testID="pagedList"
+          // A keyboard can then scroll a list whose rows have no enabled control.
+          tabIndex={0}
           data={documents}
           onEndReached={loadNextPage}
           onEndReachedThreshold={0.5}

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Card, Divider, Icon, OrderStatusBadge, Row } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { spacing } from '@/theme';
 
 const MARKERS = {
@@ -32,6 +33,7 @@ function Connector({ step }) {
 function TimelineStep({ step, nextStep, isFirst }) {
   const { t } = useTranslation('orders');
   const { formatDate } = useFormat();
+  const isStacked = useIsStackedLayout();
   const { status, time } = step;
   const marker = MARKERS[status] ?? (time ? MARKERS.reached : MARKERS.upcoming);
   return (
@@ -43,14 +45,14 @@ function TimelineStep({ step, nextStep, isFirst }) {
         </View>
         <Connector step={nextStep} />
       </View>
-      <Row isFlexible isSpread isWrapping style={styles.text}>
+      <View style={[styles.text, !isStacked && styles.textRow]}>
         <AppText variant={time ? 'bodyStrong' : 'body'} color={time ? 'text' : 'textSecondary'}>
           {isFirst ? t('detail.placed') : t(`common:orderStatus.${status}`)}
         </AppText>
         <AppText variant="caption" color="textSecondary">
           {time ? formatDate(time, 'dateTime') : t('detail.upcoming')}
         </AppText>
-      </Row>
+      </View>
     </Row>
   );
 }
@@ -93,5 +95,11 @@ const styles = StyleSheet.create({
   // The glyph has its own padding, which would leave a gap in the line.
   marker: { marginVertical: -3 },
   connector: { flex: 1, width: 2 },
-  text: { rowGap: 0, paddingVertical: spacing.sm },
+  text: { flex: 1, paddingVertical: spacing.sm },
+  textRow: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+  },
 });
