@@ -5,7 +5,8 @@ import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useSession } from '@/context/SessionContext';
 import { navigationRef } from '@/navigation/navigationRef';
-import { acknowledgeOrder, getPaymentOrderSource } from '@/services/payments';
+import { getOrderSource } from '@/services/orders';
+import { acknowledgeOrder } from '@/services/payments';
 import { showToast } from '@/services/toast';
 import { useAction } from './useAction';
 import { useIsOnline } from './useIsOnline';
@@ -18,7 +19,7 @@ function isSettled(order) {
 /** The live order. Its final outcome is acknowledged once it is on screen. */
 export function useOrderOutcome(orderId) {
   const { backend } = useAdapters();
-  const query = useLiveQuery(getPaymentOrderSource(orderId));
+  const query = useLiveQuery(getOrderSource(orderId));
   const isFocused = useIsFocused();
   const shouldAcknowledge = useIsOnline() && isFocused && isSettled(query.data);
   // A failure needs no message: the order stays open and its outcome is shown again.
@@ -41,7 +42,7 @@ export function useOrderOutcome(orderId) {
 export function useOpenOrderWatcher() {
   const { t } = useTranslation('checkout');
   const orderId = useSession().user?.openOrderId ?? null;
-  const hasOutcome = isSettled(useLiveQuery(orderId && getPaymentOrderSource(orderId)).data);
+  const hasOutcome = isSettled(useLiveQuery(orderId && getOrderSource(orderId)).data);
 
   const announceOutcome = useEffectEvent(() => {
     if (navigationRef.getCurrentRoute().name === 'OrderResult') return;

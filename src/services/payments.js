@@ -1,13 +1,12 @@
 // Paying, with an idempotency key that outlives a restart.
-import { ErrorCode } from '@showcart/domain';
+import { ErrorCode, ShopError } from '@showcart/domain';
 import { readStoredValue, writeStoredValue } from './deviceStorage';
 import { createRandomId } from './ids';
 
 const IDEMPOTENCY_STORAGE_KEY = 'personal:idempotencyKey';
 
-export function getPaymentOrderSource(orderId) {
-  return { document: `orders/${orderId}`, isPersonal: true };
-}
+// No response arrived, so the order may or may not exist.
+const UNKNOWN_OUTCOME_CODES = [ErrorCode.TIMEOUT, ErrorCode.INTERNAL];
 
 function retireIdempotencyKey() {
   return writeStoredValue(IDEMPOTENCY_STORAGE_KEY, null);
@@ -16,7 +15,12 @@ function retireIdempotencyKey() {
 async function sendPayRequest(backend, request) {
   const idempotencyKey = (await readStoredValue(IDEMPOTENCY_STORAGE_KEY)) ?? createRandomId();
   await writeStoredValue(IDEMPOTENCY_STORAGE_KEY, idempotencyKey);
-  return backend.callFunction('verifyPinAndPay', { ...request, idempotencyKey });
+  try {
+    return await backend.callFunction('verifyPinAndPay', { ...request, idempotencyKey });
+  } catch (error) {
+    if (!UNKNOWN_OUTCOME_CODES.includes(error.code)) throw error;
+    throw new ShopError(ErrorCode.TIMEOUT, { reason: 'payment' });
+  }
 }
 
 /** Resolves to `{ orderId, status }`. */

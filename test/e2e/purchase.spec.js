@@ -3,7 +3,13 @@ import { createShopper } from '../../dev/fixtures/accounts.js';
 import { createCardDiscount, createProduct, createSlots } from '../../dev/fixtures/catalogue.js';
 import { addTestCard, createPayingShopper } from '../../dev/fixtures/payments.js';
 import { readQuery } from '../../functions/core/documents.js';
-import { getButton, getVisibleText, openApp, updateDeviceSettings } from './support/app.js';
+import {
+  getButton,
+  getVisibleText,
+  openApp,
+  setTextSize,
+  updateDeviceSettings,
+} from './support/app.js';
 import {
   enterPin,
   expectHeading,
@@ -142,6 +148,23 @@ test('Check 5: a past slot is bought in three taps and six digits', async ({ pag
 
   await expectHeading(page, 'Order complete');
   expect(await listOrders(server)).toMatchObject([{ status: 'paid', subtotal: 49_000 }]);
+});
+
+test('the live product is bought at the largest text size on a 320-point screen', async ({
+  page,
+  server,
+}) => {
+  await createProduct(server, LAMP);
+  await airLamp(server, { startOffsetMs: -HOUR_MS, endOffsetMs: HOUR_MS });
+  await page.setViewportSize({ width: 320, height: 568 });
+  await setTextSize(page.context(), 'largest');
+  await openApp(page, { server, user: await createPayingShopper(server), path: 'schedule' });
+
+  await getButton(page, 'Buy').click();
+  await getButton(page, 'Buy now').click();
+  await payWithPin(page);
+
+  await expectHeading(page, 'Order complete');
 });
 
 test('Check 7: a 5% card discount on 100,000 is capped at 3,000', async ({ page, server }) => {

@@ -1,6 +1,6 @@
 // Opens one scene, and screenshots and inspects it in each variant.
 import { join } from 'node:path';
-import { openApp } from '../e2e/support/app.js';
+import { openApp, setTextSize } from '../e2e/support/app.js';
 import { PHONE_CONTEXT_OPTIONS } from '../e2e/support/browser.js';
 import { collectConsoleErrors, listAxeFindings, listOverflowFindings } from './inspectPage.js';
 import { applyVariant } from './variants.js';
@@ -45,13 +45,7 @@ export async function captureScene({ browser, server, shop, scene, variants, out
     viewport,
     reducedMotion: 'reduce',
   });
-  await context.addInitScript(
-    (settings) => {
-      if (window === window.top)
-        localStorage.setItem('showcart:v1:displaySettings', JSON.stringify(settings));
-    },
-    { themeMode: 'system', language: 'system', textSize },
-  );
+  await setTextSize(context, textSize);
   const page = await context.newPage();
   const findings = [];
   collectConsoleErrors(page, findings, scene.expectedConsoleError);

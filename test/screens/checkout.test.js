@@ -86,6 +86,15 @@ test("after PRICE_CHANGED, the server's total is sent once the shopper accepts i
   expect(listRequests().map((request) => request.expectedTotal)).toEqual([35_100, 44_100]);
 });
 
+test('a timeout says that the payment is being checked, not that it failed', async () => {
+  await renderCheckout();
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+
+  expect(await screen.findByText(/^Checking your payment/)).toBeOnTheScreen();
+});
+
 test('a retry after a timeout reuses the idempotency key', async () => {
   const { listRequests } = await renderCheckout();
   await pressButton('Pay ₩35,100');

@@ -19,6 +19,16 @@ export async function openApp(page, { server, user, path = '' } = {}) {
   if (user) await signInAs(page, server, user);
 }
 
+/** Stores the app's text size setting before each page of browser `context` loads. */
+export function setTextSize(context, textSize) {
+  return context.addInitScript(
+    (settings) => {
+      if (window === window.top) localStorage.setItem('showcart:v1:displaySettings', settings);
+    },
+    JSON.stringify({ themeMode: 'system', language: 'system', textSize }),
+  );
+}
+
 /** `changes` are fields of dev/adapters/deviceSettings.js. */
 export function updateDeviceSettings(page, changes) {
   return page.evaluate((settings) => window.showcartDev.updateDeviceSettings(settings), changes);
