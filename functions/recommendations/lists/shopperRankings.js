@@ -30,11 +30,13 @@ function applySettings(entriesByName) {
 /** Returns `buildRankings(shopper, now)`, whose result is the input of fuseRankings. */
 export function createRankingsBuilder({ model, scheduledIds, premiereIds }, productsById) {
   const rankItems = createItemRanker(model);
+  const onSaleProducts = [...productsById.values()].filter((product) => isPurchasable(product));
+  const onSaleIds = new Set(onSaleProducts.map((product) => product.id));
   const getTokenizedItem = memoize((productId) => {
     const item = toModelItem(productsById.get(productId));
     return { ...item, tokens: tokenizeName(item.name) };
   });
-  const premieres = [...productsById.keys()]
+  const premieres = [...onSaleIds]
     .filter((productId) => premiereIds.has(productId) || !model.indexByItemId.has(productId))
     .map((productId) => getTokenizedItem(productId));
 
@@ -48,8 +50,7 @@ export function createRankingsBuilder({ model, scheduledIds, premiereIds }, prod
       .map((productId) => getTokenizedItem(productId));
 
     const excludedIds = new Set([...history.hiddenProductIds, ...listJustBoughtIds(orders, now)]);
-    const isOffered = (id) =>
-      productsById.has(id) && isPurchasable(productsById.get(id)) && !excludedIds.has(id);
+    const isOffered = (productId) => onSaleIds.has(productId) && !excludedIds.has(productId);
     const isEligible = (item) => isOffered(model.items[item].id);
 
     const general = rankItems({ events, now, categoryIds: preferredCategories, isEligible });

@@ -28,13 +28,12 @@ export class ScoreAccumulator {
     this.scores = new Float64Array(size);
     this.usedIndexes = new Int32Array(size);
     this.usedCount = 0;
-    this.total = 0;
   }
 
   /** Adds `weight` times the first `maxLength` entries of a sparse matrix row. */
   addRow({ offsets, columns, values }, row, weight, maxLength = columns.length) {
     const { scores, usedIndexes } = this;
-    let { usedCount, total } = this;
+    let { usedCount } = this;
     const end = Math.min(offsets[row + 1], offsets[row] + maxLength);
     for (let entry = offsets[row]; entry < end; entry += 1) {
       const index = columns[entry];
@@ -44,10 +43,32 @@ export class ScoreAccumulator {
         usedCount += 1;
       }
       scores[index] += increment;
-      total += increment;
     }
     this.usedCount = usedCount;
-    this.total = total;
+  }
+
+  /** `index` must not have a score yet. */
+  setScore(index, score) {
+    this.scores[index] = score;
+    this.usedIndexes[this.usedCount] = index;
+    this.usedCount += 1;
+  }
+
+  removeScores(indexes) {
+    const { scores, usedIndexes, usedCount } = this;
+    for (const index of indexes) scores[index] = 0;
+    this.usedCount = 0;
+    for (let used = 0; used < usedCount; used += 1) {
+      const index = usedIndexes[used];
+      if (scores[index] > 0) this.setScore(index, scores[index]);
+    }
+  }
+
+  getTotal() {
+    let total = 0;
+    for (let used = 0; used < this.usedCount; used += 1)
+      total += this.scores[this.usedIndexes[used]];
+    return total;
   }
 
   /** Returns the indexes of the `count` highest scores, in no particular order. */
@@ -60,6 +81,5 @@ export class ScoreAccumulator {
   clear() {
     for (let used = 0; used < this.usedCount; used += 1) this.scores[this.usedIndexes[used]] = 0;
     this.usedCount = 0;
-    this.total = 0;
   }
 }

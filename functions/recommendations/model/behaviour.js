@@ -1,8 +1,10 @@
 // What all shoppers did before a moment, as graphs and counts that hold no shopper id.
+import { sum } from 'es-toolkit';
 import { BASKET_GRAPH, CO_PURCHASE_GRAPH, HISTORY, SIMILAR_SHOPPERS } from './constants.js';
 import { getDecay, splitIntoBaskets, summarizeEvents } from './history.js';
 import { buildCoOccurrenceGraph } from './itemGraphs.js';
 import { countInteractions, createItemStatistics } from './itemStatistics.js';
+import { getTokenShares } from './names.js';
 import { createMatrixBuilder, getRowLength, mapMatrix, transposeMatrix } from './sparseMatrix.js';
 
 function addDecayedRow(builder, interactions, now, halfLife) {
@@ -13,12 +15,13 @@ function addDecayedRow(builder, interactions, now, halfLife) {
 }
 
 /** `histories` holds each shopper's events in time order. Events after `now` are ignored. */
-export function buildBehaviour(histories, indexByItemId, now) {
+export function buildBehaviour({ indexByItemId, itemTokens }, histories, now) {
   const itemCount = indexByItemId.size;
   const statistics = createItemStatistics(itemCount);
   const coPurchaseRows = createMatrixBuilder();
   const basketRows = createMatrixBuilder();
   const shopperRows = createMatrixBuilder();
+  const recentShopperRows = createMatrixBuilder();
 
   // Latest shoppers first, so that a truncated row of `itemShoppers` keeps the active ones.
   const pastHistories = histories
@@ -30,7 +33,8 @@ export function buildBehaviour(histories, indexByItemId, now) {
     const interactions = summarizeEvents(events, indexByItemId);
     countInteractions(statistics, interactions, now);
     addDecayedRow(coPurchaseRows, interactions, now, CO_PURCHASE_GRAPH.halfLife);
-    addDecayedRow(shopperRows, interactions, now, SIMILAR_SHOPPERS.halfLife);
+    addDecayedRow(shopperRows, interactions, now, Infinity);
+    addDecayedRow(recentShopperRows, interactions, now, SIMILAR_SHOPPERS.halfLife);
     for (const basket of splitIntoBaskets(events)) {
       addDecayedRow(basketRows, summarizeEvents(basket, indexByItemId), now, BASKET_GRAPH.halfLife);
     }
@@ -39,13 +43,17 @@ export function buildBehaviour(histories, indexByItemId, now) {
   const shopperItems = shopperRows.build(itemCount);
   const unitRows = mapMatrix(
     shopperItems,
-    (_, row) => getRowLength(shopperItems, row) ** -(SIMILAR_SHOPPERS.sizeExponent ?? 0.5),
+    (_, row) => 1 / Math.sqrt(getRowLength(shopperItems, row)),
   );
   return {
+    builtAt: now,
     statistics,
+    periodSalesTotals: statistics.salesByPeriod.map(sum),
+    tokenShares: getTokenShares(itemTokens, statistics.shopperCounts),
     coPurchaseGraph: buildCoOccurrenceGraph(coPurchaseRows.build(itemCount), CO_PURCHASE_GRAPH),
     basketGraph: buildCoOccurrenceGraph(basketRows.build(itemCount), BASKET_GRAPH),
     shopperItems,
+    recentShopperItems: recentShopperRows.build(itemCount),
     itemShoppers: transposeMatrix(unitRows),
   };
 }

@@ -3,36 +3,47 @@
 /** The weight of a viewed item, where a purchased one weighs 1. */
 export const VIEW_WEIGHT = 0.3;
 
-export const HISTORY = { maxItemCount: 300, longHalfLife: 120, shortHalfLife: 7 };
+export const HISTORY = { maxItemCount: 300, longHalfLife: 240, shortHalfLife: 3 };
 
 /** Items that the same shopper chose. */
 export const CO_PURCHASE_GRAPH = {
-  halfLife: 21,
-  groupSizeExponent: 0.7,
-  popularityExponent: 0.4,
-  neighbourCount: 150,
+  halfLife: 14,
+  sourceExponent: 0.7,
+  targetExponent: 0.4,
+  neighbourCount: 50,
 };
 
-/** Items that the same shopper chose on the same day. */
+/** Items that the same shopper chose in one visit. */
 export const BASKET_GRAPH = {
-  halfLife: 90,
-  groupSizeExponent: 1,
-  popularityExponent: 0.6,
+  halfLife: 45,
+  sourceExponent: 0.7,
+  targetExponent: 0.6,
   neighbourCount: 50,
 };
 
 export const NAME_GRAPH = { neighbourCount: 40, maxItemsPerToken: 400, similarityExponent: 3 };
 
-export const SIMILAR_SHOPPERS = { halfLife: 30, maxShoppersPerItem: 300, neighbourCount: 100 };
+export const SIMILAR_SHOPPERS = {
+  halfLife: 20,
+  maxShoppersPerItem: 300,
+  neighbourCount: 70,
+  similarityExponent: 3,
+};
 
-export const TRENDS = { purchaseHalfLives: [2, 7, 30], viewHalfLives: [2, 14] };
+export const TRENDS = {
+  purchaseHalfLives: [2, 7, 30],
+  viewHalfLives: [2, 14],
+  newBuyerHalfLife: 7,
+  periodLength: 14,
+  periodCount: 26,
+};
 
-export const CANDIDATES = { perSignal: 60, trending: 80, perCategory: 12, categoryCount: 3 };
+export const CANDIDATES = { perSignal: 50, trending: 150, perCategory: 12, categoryCount: 3 };
 
 export const TRAINING = {
   windowLength: 14,
   windowCount: 2,
   maxWindowShare: 0.15,
-  maxShoppersPerWindow: 1500,
+  maxShoppersPerWindow: 2000,
   regularization: 3,
 };

@@ -13,8 +13,8 @@ export function getDecay(ageMs, halfLifeDays) {
 }
 
 /**
- * Returns `{ item, weight, lastAt, purchaseTimes, viewTimes }` for each known item, latest first.
- * `events` are in time order. Repeating an event never raises `weight`.
+ * Returns `{ item, weight, firstAt, lastAt, purchaseTimes, viewTimes }` for each known item, latest
+ * first. `events` are in time order. Repeating an event never raises `weight`.
  */
 export function summarizeEvents(events, indexByItemId) {
   const interactions = new Map();
@@ -25,6 +25,7 @@ export function summarizeEvents(events, indexByItemId) {
       interactions.set(item, {
         item,
         weight: VIEW_WEIGHT,
+        firstAt: at,
         lastAt: at,
         purchaseTimes: [],
         viewTimes: [],
@@ -42,8 +43,8 @@ export function summarizeEvents(events, indexByItemId) {
   return [...interactions.values()].sort((first, second) => second.lastAt - first.lastAt);
 }
 
-export function isPurchased(interaction) {
-  return interaction !== undefined && interaction.purchaseTimes.length > 0;
+export function isPurchased({ purchaseTimes }) {
+  return purchaseTimes.length > 0;
 }
 
 export function isRepeatPurchase({ purchaseTimes }) {

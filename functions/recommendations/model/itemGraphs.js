@@ -1,4 +1,4 @@
-// Item-to-item graphs: each row holds an item's nearest neighbours.
+// Item-to-item graphs: each row holds an item's nearest neighbours, in index order.
 import { ScoreAccumulator } from './ScoreAccumulator.js';
 import {
   createMatrixBuilder,
@@ -19,7 +19,7 @@ export function buildNeighbourGraph(itemGroups, groupItems, { neighbourCount, ma
     forEachInRow(itemGroups, item, (group, weight) =>
       accumulator.addRow(groupItems, group, weight, maxGroupSize),
     );
-    for (const neighbour of accumulator.selectTop(neighbourCount + 1)) {
+    for (const neighbour of accumulator.selectTop(neighbourCount + 1).sort()) {
       if (neighbour !== item) builder.addEntry(neighbour, accumulator.scores[neighbour]);
     }
     builder.endRow();
@@ -33,26 +33,17 @@ export function buildNeighbourGraph(itemGroups, groupItems, { neighbourCount, ma
  */
 export function buildCoOccurrenceGraph(groupItems, settings) {
   const popularity = sumColumns(groupItems);
-  const sourceScales = popularity.map(
-    (sum) => (sum + (settings.shrinkage ?? 1)) ** -(settings.sourceExponent ?? 0.7),
-  );
-  const targetScales = popularity.map(
-    (sum) => (sum + (settings.shrinkage ?? 1)) ** -settings.popularityExponent,
-  );
-  const groupScales = Float64Array.from(
-    { length: groupItems.rowCount },
-    (_, group) => getRowLength(groupItems, group) ** -settings.groupSizeExponent,
-  );
+  const sourceScales = popularity.map((total) => (total + 1) ** -settings.sourceExponent);
+  const targetScales = popularity.map((total) => (total + 1) ** -settings.targetExponent);
+  // Each step takes the root, so a pair weighs the geometric mean of its two weights.
   const firstSteps = mapMatrix(
     groupItems,
-    (weight, group, item) => Math.sqrt(weight) * sourceScales[item],
+    (weight, _, item) => Math.sqrt(weight) * sourceScales[item],
   );
   const secondSteps = mapMatrix(
     groupItems,
-    (weight, group, item) => Math.sqrt(weight) * groupScales[group] * targetScales[item],
+    (weight, group, item) =>
+      (Math.sqrt(weight) * targetScales[item]) / getRowLength(groupItems, group),
   );
-  const graph = buildNeighbourGraph(transposeMatrix(firstSteps), secondSteps, settings);
-  return settings.similarityExponent
-    ? mapMatrix(graph, (v) => v ** settings.similarityExponent)
-    : graph;
+  return buildNeighbourGraph(transposeMatrix(firstSteps), secondSteps, settings);
 }

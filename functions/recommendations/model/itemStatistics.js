@@ -1,10 +1,11 @@
-// Sales and view counts of each item. A shopper counts once for an item, however many events.
-import { meanBy } from 'es-toolkit';
+// Sales and view counts of each item. In a trend a shopper counts once, however many events.
+import { clamp, meanBy, range } from 'es-toolkit';
+import { DAY_MS } from '../../domain/index.js';
 import { TRENDS } from './constants.js';
-import { getDecay, isRepeatPurchase } from './history.js';
+import { getDecay, isPurchased, isRepeatPurchase } from './history.js';
 
 const MIN_SHOPPER_COUNT = 3;
-const BUYERS_PER_VIEWER = 0.1;
+const BUYERS_PER_VIEWER = 0.2;
 
 export function createItemStatistics(itemCount) {
   const createCounts = () => new Float32Array(itemCount);
@@ -12,12 +13,18 @@ export function createItemStatistics(itemCount) {
     shopperCounts: createCounts(),
     buyerCounts: createCounts(),
     repeatBuyerCounts: createCounts(),
+    logHistoryLengthTotals: createCounts(),
     firstSeenTimes: new Float64Array(itemCount).fill(Infinity),
     purchaseTrends: TRENDS.purchaseHalfLives.map(createCounts),
     viewTrends: TRENDS.viewHalfLives.map(createCounts),
     newBuyerTrend: createCounts(),
-    lightBuyerTrend: createCounts(),
+    salesByPeriod: range(TRENDS.periodCount).map(createCounts),
   };
+}
+
+/** An index of `salesByPeriod`. Period 0 is the latest. */
+export function getPeriod(ageMs) {
+  return clamp(Math.floor(ageMs / DAY_MS / TRENDS.periodLength), 0, TRENDS.periodCount - 1);
 }
 
 function addToTrends(trends, halfLives, item, ageMs) {
@@ -26,28 +33,32 @@ function addToTrends(trends, halfLives, item, ageMs) {
   });
 }
 
+function countPurchases(statistics, interaction, now) {
+  const { item, purchaseTimes } = interaction;
+  statistics.buyerCounts[item] += 1;
+  if (isRepeatPurchase(interaction)) statistics.repeatBuyerCounts[item] += 1;
+  addToTrends(
+    statistics.purchaseTrends,
+    TRENDS.purchaseHalfLives,
+    item,
+    now - purchaseTimes.at(-1),
+  );
+  statistics.newBuyerTrend[item] += getDecay(now - purchaseTimes[0], TRENDS.newBuyerHalfLife);
+  for (const at of purchaseTimes) statistics.salesByPeriod[getPeriod(now - at)][item] += 1;
+}
+
+/** Adds one shopper's interactions. */
 export function countInteractions(statistics, interactions, now) {
-  for (const { item, purchaseTimes, viewTimes } of interactions) {
-    const firstAt = Math.min(purchaseTimes[0] ?? Infinity, viewTimes[0] ?? Infinity);
-    statistics.firstSeenTimes[item] = Math.min(statistics.firstSeenTimes[item], firstAt);
+  const logHistoryLength = Math.log(interactions.length);
+  for (const interaction of interactions) {
+    const { item, firstAt, viewTimes } = interaction;
     statistics.shopperCounts[item] += 1;
+    statistics.logHistoryLengthTotals[item] += logHistoryLength;
+    statistics.firstSeenTimes[item] = Math.min(statistics.firstSeenTimes[item], firstAt);
+    if (isPurchased(interaction)) countPurchases(statistics, interaction, now);
     if (viewTimes.length > 0) {
       addToTrends(statistics.viewTrends, TRENDS.viewHalfLives, item, now - viewTimes.at(-1));
     }
-    if (purchaseTimes.length === 0) continue;
-
-    const lastPurchaseAt = purchaseTimes.at(-1);
-    statistics.buyerCounts[item] += 1;
-    if (isRepeatPurchase({ purchaseTimes })) {
-      statistics.repeatBuyerCounts[item] += 1;
-    }
-    addToTrends(statistics.purchaseTrends, TRENDS.purchaseHalfLives, item, now - lastPurchaseAt);
-    statistics.newBuyerTrend[item] += getDecay(
-      now - purchaseTimes[0],
-      TRENDS.newBuyerHalfLife ?? 7,
-    );
-    statistics.lightBuyerTrend[item] +=
-      getDecay(now - purchaseTimes[0], TRENDS.lightHalfLife ?? 14) / Math.sqrt(interactions.length);
   }
 }
 

@@ -1,8 +1,10 @@
 // Name similarity: the cosine of TF-IDF vectors.
-import { sumBy, uniq } from 'es-toolkit';
+import { sum, sumBy, uniq } from 'es-toolkit';
 import { NAME_GRAPH } from './constants.js';
 import { buildNeighbourGraph } from './itemGraphs.js';
-import { createMatrixBuilder, mapMatrix, transposeMatrix } from './sparseMatrix.js';
+import { createMatrixBuilder, mapMatrix, sumColumns, transposeMatrix } from './sparseMatrix.js';
+
+const MAX_TOKEN_COUNT = 40;
 
 // Korean compounds have no spaces, so 러닝화 and 러닝 match only through their syllable pairs.
 function splitWord(word) {
@@ -16,7 +18,7 @@ export function tokenizeName(name) {
       .normalize('NFKC')
       .toLowerCase()
       .match(/[\p{L}\p{N}]{2,}/gu) ?? [];
-  return uniq(words.flatMap(splitWord));
+  return uniq(words.flatMap(splitWord)).slice(0, MAX_TOKEN_COUNT);
 }
 
 function buildNameVectors(items) {
@@ -27,7 +29,7 @@ function buildNameVectors(items) {
     vocabulary.get(token).itemCount += 1;
   }
 
-  const getWeight = (term) => Math.log(1 + items.length / term.itemCount) ** (NAME_GRAPH.idf ?? 1);
+  const getWeight = (term) => Math.log(1 + items.length / term.itemCount);
   const builder = createMatrixBuilder();
   for (const tokens of tokenLists) {
     const terms = tokens.map((token) => vocabulary.get(token));
@@ -38,11 +40,20 @@ function buildNameVectors(items) {
   return builder.build(vocabulary.size);
 }
 
-export function buildNameGraph(items) {
+export function buildNameIndex(items) {
   const vectors = buildNameVectors(items);
   const cosines = buildNeighbourGraph(vectors, transposeMatrix(vectors), {
     neighbourCount: NAME_GRAPH.neighbourCount,
     maxGroupSize: NAME_GRAPH.maxItemsPerToken,
   });
-  return mapMatrix(cosines, (cosine) => cosine ** NAME_GRAPH.similarityExponent);
+  return {
+    itemTokens: mapMatrix(vectors, () => 1),
+    nameGraph: mapMatrix(cosines, (cosine) => cosine ** NAME_GRAPH.similarityExponent),
+  };
+}
+
+/** For each token, the share of `itemCounts` that belongs to items whose name has it. */
+export function getTokenShares(itemTokens, itemCounts) {
+  const total = sum(itemCounts) || 1;
+  return sumColumns(mapMatrix(itemTokens, (_, item) => itemCounts[item] / total));
 }

@@ -1,47 +1,47 @@
-// What the features need to know about one shopper.
+// What the signals and features need to know about one shopper.
 import { sumBy } from 'es-toolkit';
 import { HISTORY } from './constants.js';
-import { getDecay, summarizeEvents } from './history.js';
+import { getDecay, isPurchased, summarizeEvents } from './history.js';
 
-function getCategoryShares(items, sources) {
-  const totalWeight = sumBy(sources, (source) => source.longWeight);
+/** Maps each category to its share of the sources. `weighting` is "longWeight" or "shortWeight". */
+export function getCategoryShares(items, sources, weighting) {
+  const totalWeight = sumBy(sources, (source) => source[weighting]);
   const shares = new Map();
-  for (const { item, longWeight } of sources) {
-    const { categoryId } = items[item];
-    if (categoryId)
-      shares.set(categoryId, (shares.get(categoryId) ?? 0) + longWeight / totalWeight);
+  for (const source of sources) {
+    const { categoryId } = items[source.item];
+    if (!categoryId) continue;
+    shares.set(categoryId, (shares.get(categoryId) ?? 0) + source[weighting] / totalWeight);
   }
   return shares;
 }
 
-function getMeanLogPrice(items, sources) {
-  const pricedSources = sources.filter(({ item }) => items[item].price > 0);
-  if (pricedSources.length === 0) return null;
-  const total = sumBy(
-    pricedSources,
-    ({ item, longWeight }) => longWeight * Math.log(items[item].price),
-  );
-  return total / sumBy(pricedSources, (source) => source.longWeight);
+function toSource({ item, weight, lastAt, purchaseTimes }, lastVisitAt) {
+  const repeatFactor = Math.sqrt(Math.max(1, purchaseTimes.length));
+  return {
+    item,
+    longWeight: weight * repeatFactor * getDecay(lastVisitAt - lastAt, HISTORY.longHalfLife),
+    shortWeight: weight * getDecay(lastVisitAt - lastAt, HISTORY.shortHalfLife),
+  };
 }
 
-/** `events` are one shopper's, in time order. Weights decay from the latest of them. */
-export function buildProfile({ items, indexByItemId }, events, now) {
+/** `events` are one shopper's, in time order. `sources` are the items that signals start from. */
+export function buildProfile({ indexByItemId }, events, now) {
   const interactions = summarizeEvents(events, indexByItemId);
-  const lastAt = interactions[0]?.lastAt ?? now;
-  const sources = interactions.slice(0, HISTORY.maxItemCount).map((interaction) => ({
-    item: interaction.item,
-    longWeight:
-      interaction.weight *
-      Math.max(1, interaction.purchaseTimes.length) ** (HISTORY.countExponent ?? 0) *
-      getDecay(lastAt - interaction.lastAt, HISTORY.longHalfLife),
-    shortWeight: interaction.weight * getDecay(lastAt - interaction.lastAt, HISTORY.shortHalfLife),
-  }));
+  const lastVisitAt = interactions[0]?.lastAt ?? now;
+  const viewedInteractions = interactions.filter((interaction) => !isPurchased(interaction));
   return {
     now,
-    lastAt,
-    sources,
-    interactionsByItem: new Map(interactions.map((interaction) => [interaction.item, interaction])),
-    categoryShares: getCategoryShares(items, sources),
-    meanLogPrice: getMeanLogPrice(items, sources),
+    lastVisitAt,
+    sources: interactions
+      .slice(0, HISTORY.maxItemCount)
+      .map((interaction) => toSource(interaction, lastVisitAt)),
+    purchases: events.filter((event) => event.type === 'purchase'),
+    purchasedItems: new Set(interactions.filter(isPurchased).map(({ item }) => item)),
+    viewsByItem: new Map(
+      viewedInteractions.map(({ item, lastAt, viewTimes }, index) => [
+        item,
+        { item, lastAt, count: viewTimes.length, index },
+      ]),
+    ),
   };
 }

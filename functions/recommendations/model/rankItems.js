@@ -14,16 +14,16 @@ export function createItemRanker(model) {
   return function rankItems(request) {
     const { profile, candidates, features } = selectCandidates(request);
     const scores = scoreCandidates(features, model.weights);
+    const evidence = findStrongestEvidence(features, model.weights);
     const rows = range(candidates.length).sort((first, second) => scores[second] - scores[first]);
     return rows.map((row) => {
       const item = candidates[row];
-      const evidence = findStrongestEvidence(features, model.weights, row);
       return {
         itemId: model.items[item].id,
         categoryId: model.items[item].categoryId,
-        isPersonal: evidence !== null,
+        isPersonal: evidence[row] !== null,
         // Deferred, because it searches the history and most candidates are never shown.
-        getReason: () => buildReason(model, profile, item, evidence),
+        getReason: () => buildReason(model, profile, item, evidence[row]),
       };
     });
   };

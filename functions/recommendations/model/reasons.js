@@ -1,46 +1,70 @@
 // Why an item was ranked: the signal, and the item of the history, that added most to its score.
 import { maxBy } from 'es-toolkit';
-import { FEATURES } from './features.js';
-import { isPurchased } from './history.js';
+import { FEATURES } from './features/index.js';
 import { getPopularity } from './itemStatistics.js';
+import { scoreCandidates } from './ranker.js';
 import { getEntry } from './sparseMatrix.js';
 
-// A signal that adds less than this to the score did not put the item in the list.
+// Evidence that adds less than this to the score did not put the item in the list.
 const MIN_CONTRIBUTION = 0.2;
 
-/** Returns the `evidence` whose features added most for candidate `row`, or null. */
-export function findStrongestEvidence(features, weights, row) {
-  const contributions = new Map();
-  FEATURES.forEach(({ evidence }, feature) => {
-    if (!evidence) return;
-    const contribution = weights[feature] * features[feature][row];
-    contributions.set(evidence, (contributions.get(evidence) ?? 0) + contribution);
-  });
-  const [strongestEvidence, total] = maxBy([...contributions], ([, contribution]) => contribution);
-  return total >= MIN_CONTRIBUTION ? strongestEvidence : null;
+// Similar shoppers name nothing that the shopper recognises, so they must be far the strongest.
+const EVIDENCE_SCALES = {
+  viewed: 1,
+  coOccurrence: 1,
+  name: 1,
+  category: 1,
+  similarShoppers: 1 / 3,
+};
+
+/** Returns, for each candidate, the evidence whose features added most to its score, or null. */
+export function findStrongestEvidence(features, weights) {
+  const rowCount = features[0].length;
+  const strongestEvidence = new Array(rowCount).fill(null);
+  const maxContributions = new Float64Array(rowCount).fill(MIN_CONTRIBUTION);
+  for (const [evidence, scale] of Object.entries(EVIDENCE_SCALES)) {
+    const isEvidenceFeature = (_, feature) => FEATURES[feature].evidence === evidence;
+    const contributions = scoreCandidates(
+      features.filter(isEvidenceFeature),
+      weights.filter(isEvidenceFeature),
+    );
+    for (let row = 0; row < rowCount; row += 1) {
+      if (scale * contributions[row] <= maxContributions[row]) continue;
+      maxContributions[row] = scale * contributions[row];
+      strongestEvidence[row] = evidence;
+    }
+  }
+  return strongestEvidence;
 }
 
-function findStrongestSource(graph, profile, item) {
-  const getInfluence = (source) =>
-    (source.longWeight + source.shortWeight) * getEntry(graph, source.item, item);
-  return maxBy(profile.sources, getInfluence).item;
+function findStrongestSource({ sources }, getLinkStrength) {
+  return maxBy(
+    sources,
+    ({ item, longWeight, shortWeight }) => (longWeight + shortWeight) * getLinkStrength(item),
+  ).item;
 }
 
 /** Returns `{ type, sourceId?, categoryId? }`, or null for an item that only fills the list. */
 export function buildReason(model, profile, item, evidence) {
+  const { items, coPurchaseGraph, basketGraph, nameGraph } = model;
   switch (evidence) {
-    case 'coPurchaseGraph':
-    case 'basketGraph': {
-      const source = findStrongestSource(model[evidence], profile, item);
-      const type = isPurchased(profile.interactionsByItem.get(source)) ? 'goesWith' : 'viewedWith';
-      return { type, sourceId: model.items[source].id };
+    case 'coOccurrence': {
+      const source = findStrongestSource(
+        profile,
+        (other) => getEntry(coPurchaseGraph, other, item) + getEntry(basketGraph, other, item),
+      );
+      const type = profile.purchasedItems.has(source) ? 'goesWith' : 'viewedWith';
+      return { type, sourceId: items[source].id };
     }
-    case 'nameGraph': {
-      const source = findStrongestSource(model.nameGraph, profile, item);
-      return { type: 'similarTo', sourceId: model.items[source].id };
+    case 'name': {
+      const source = findStrongestSource(
+        profile,
+        (other) => getEntry(nameGraph, other, item) || getEntry(nameGraph, item, other),
+      );
+      return { type: 'similarTo', sourceId: items[source].id };
     }
     case 'category':
-      return { type: 'sameCategory', categoryId: model.items[item].categoryId };
+      return { type: 'sameCategory', categoryId: items[item].categoryId };
     case 'viewed':
     case 'similarShoppers':
       return { type: evidence };

@@ -3,8 +3,8 @@ import { SIMILAR_SHOPPERS } from './constants.js';
 import { ScoreAccumulator } from './ScoreAccumulator.js';
 import { getRowLength } from './sparseMatrix.js';
 
-/** Each spreads the shopper's history, under one of its two weightings, over an item graph. */
-export const GRAPH_SIGNALS = {
+// Each spreads the shopper's history, under one of its two weightings, over an item graph.
+const GRAPH_SIGNALS = {
   coPurchaseLong: { graph: 'coPurchaseGraph', weighting: 'longWeight' },
   coPurchaseShort: { graph: 'coPurchaseGraph', weighting: 'shortWeight' },
   basketLong: { graph: 'basketGraph', weighting: 'longWeight' },
@@ -13,42 +13,62 @@ export const GRAPH_SIGNALS = {
   nameShort: { graph: 'nameGraph', weighting: 'shortWeight' },
 };
 
-function addSimilarShopperItems({ itemShoppers, shopperItems }, sources, similarities, signal) {
-  similarities.clear();
-  for (const { item, longWeight } of sources) {
-    const rarity =
-      (1 + getRowLength(itemShoppers, item)) ** -(SIMILAR_SHOPPERS.rarityExponent ?? 0.5);
-    similarities.addRow(
-      itemShoppers,
-      item,
-      longWeight * rarity,
-      SIMILAR_SHOPPERS.maxShoppersPerItem,
-    );
-  }
-  for (const shopper of similarities.selectTop(SIMILAR_SHOPPERS.neighbourCount)) {
-    signal.addRow(
-      shopperItems,
-      shopper,
-      similarities.scores[shopper] ** (SIMILAR_SHOPPERS.similarityExponent ?? 2),
-    );
+export const SIGNAL_NAMES = [
+  ...Object.keys(GRAPH_SIGNALS),
+  'similarShoppersLong',
+  'similarShoppersShort',
+];
+
+function addGraphSignals(model, sources, signals) {
+  for (const [name, { graph, weighting }] of Object.entries(GRAPH_SIGNALS)) {
+    for (const source of sources) {
+      signals[name].addRow(model[graph], source.item, source[weighting]);
+    }
   }
 }
 
-/** Returns `computeSignals(sources)`. Each call overwrites the accumulators of the previous one. */
-export function createSignalComputer(model) {
-  const signalNames = [...Object.keys(GRAPH_SIGNALS), 'similarShoppers'];
-  const signals = Object.fromEntries(
-    signalNames.map((name) => [name, new ScoreAccumulator(model.items.length)]),
-  );
-  const similarities = new ScoreAccumulator(model.shopperItems.rowCount);
+function addSimilarShopperSignals(model, sources, signals, similarities) {
+  const { maxShoppersPerItem, neighbourCount, similarityExponent } = SIMILAR_SHOPPERS;
+  similarities.clear();
+  for (const { item, longWeight } of sources) {
+    const rarity = 1 / Math.sqrt(1 + getRowLength(model.itemShoppers, item));
+    similarities.addRow(model.itemShoppers, item, longWeight * rarity, maxShoppersPerItem);
+  }
+  for (const shopper of similarities.selectTop(neighbourCount)) {
+    const weight = similarities.scores[shopper] ** similarityExponent;
+    signals.similarShoppersLong.addRow(model.shopperItems, shopper, weight);
+    signals.similarShoppersShort.addRow(model.recentShopperItems, shopper, weight);
+  }
+}
 
-  return function computeSignals(sources) {
+function addHistory(model, sources, { history, historyTokens }) {
+  for (const { item, longWeight } of sources) {
+    history.setScore(item, longWeight);
+    historyTokens.addRow(model.itemTokens, item, longWeight);
+  }
+}
+
+/**
+ * Returns `computeSignals(profile)`, which gives an accumulator for each of SIGNAL_NAMES, and the
+ * history itself by item and by name token. Each call overwrites those of the previous one.
+ */
+export function createSignalComputer(model) {
+  const itemCount = model.items.length;
+  const similarities = new ScoreAccumulator(model.shopperItems.rowCount);
+  const signals = {
+    ...Object.fromEntries(SIGNAL_NAMES.map((name) => [name, new ScoreAccumulator(itemCount)])),
+    history: new ScoreAccumulator(itemCount),
+    historyTokens: new ScoreAccumulator(model.itemTokens.columnCount),
+  };
+
+  return function computeSignals({ sources }) {
     for (const signal of Object.values(signals)) signal.clear();
-    for (const [name, { graph, weighting }] of Object.entries(GRAPH_SIGNALS)) {
-      for (const source of sources)
-        signals[name].addRow(model[graph], source.item, source[weighting]);
-    }
-    addSimilarShopperItems(model, sources, similarities, signals.similarShoppers);
+    addHistory(model, sources, signals);
+    addGraphSignals(model, sources, signals);
+    addSimilarShopperSignals(model, sources, signals, similarities);
+    // The graphs include this shopper, so the items of their own history score each other.
+    const sourceItems = sources.map((source) => source.item);
+    for (const name of SIGNAL_NAMES) signals[name].removeScores(sourceItems);
     return signals;
   };
 }

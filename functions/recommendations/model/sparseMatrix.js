@@ -1,21 +1,35 @@
 // Matrices in compressed sparse row form. Row r spans offsets[r] to offsets[r + 1].
 
+const INITIAL_CAPACITY = 1024;
+
+function doubleCapacity(array) {
+  const largerArray = new array.constructor(2 * array.length);
+  largerArray.set(array);
+  return largerArray;
+}
+
 export function createMatrixBuilder() {
   const offsets = [0];
-  const columns = [];
-  const values = [];
+  let columns = new Int32Array(INITIAL_CAPACITY);
+  let values = new Float32Array(INITIAL_CAPACITY);
+  let entryCount = 0;
   return {
     addEntry(column, value) {
-      columns.push(column);
-      values.push(value);
+      if (entryCount === columns.length) {
+        columns = doubleCapacity(columns);
+        values = doubleCapacity(values);
+      }
+      columns[entryCount] = column;
+      values[entryCount] = value;
+      entryCount += 1;
     },
-    endRow: () => offsets.push(columns.length),
+    endRow: () => offsets.push(entryCount),
     build: (columnCount) => ({
       rowCount: offsets.length - 1,
       columnCount,
       offsets: new Int32Array(offsets),
-      columns: new Int32Array(columns),
-      values: new Float32Array(values),
+      columns: columns.slice(0, entryCount),
+      values: values.slice(0, entryCount),
     }),
   };
 }
@@ -30,9 +44,15 @@ export function getRowLength({ offsets }, row) {
   return offsets[row + 1] - offsets[row];
 }
 
+/** A binary search, so the row's columns must be in ascending order. */
 export function getEntry({ offsets, columns, values }, row, column) {
-  for (let entry = offsets[row]; entry < offsets[row + 1]; entry += 1) {
-    if (columns[entry] === column) return values[entry];
+  let low = offsets[row];
+  let high = offsets[row + 1];
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (columns[middle] === column) return values[middle];
+    if (columns[middle] < column) low = middle + 1;
+    else high = middle;
   }
   return 0;
 }

@@ -4,8 +4,8 @@ import { DAY_MS } from '../../domain/index.js';
 import { buildBehaviour } from './behaviour.js';
 import { createCandidateSelector } from './candidates.js';
 import { TRAINING } from './constants.js';
-import { FEATURES } from './features.js';
-import { buildNameGraph } from './names.js';
+import { FEATURES } from './features/index.js';
+import { buildNameIndex } from './names.js';
 import { fitWeights } from './ranker.js';
 
 function sampleEvenly(values, maxCount) {
@@ -30,7 +30,7 @@ function buildExamples(catalogue, histories, window) {
     .filter(({ pastEvents, targetIds }) => pastEvents.length > 0 && targetIds.size > 0);
   const model = {
     ...catalogue,
-    ...buildBehaviour(histories, catalogue.indexByItemId, window.startAt),
+    ...buildBehaviour(catalogue, histories, window.startAt),
   };
   const selectCandidates = createCandidateSelector(model);
   // An item with no event yet may not have been on sale on that night.
@@ -44,7 +44,7 @@ function buildExamples(catalogue, histories, window) {
         isEligible,
       });
       // A large order counts for more than a small one, but less than in proportion.
-      const targetWeight = targetIds.size ** -(TRAINING.targetExponent ?? 0.5);
+      const targetWeight = 1 / Math.sqrt(targetIds.size);
       const targets = Float32Array.from(candidates, (item) =>
         targetIds.has(model.items[item].id) ? targetWeight : 0,
       );
@@ -75,7 +75,7 @@ function listTrainingWindows(histories, now) {
  */
 export function trainModel({ histories, items, now }) {
   const indexByItemId = new Map(items.map((item, index) => [item.id, index]));
-  const catalogue = { items, indexByItemId, nameGraph: buildNameGraph(items) };
+  const catalogue = { items, indexByItemId, ...buildNameIndex(items) };
   const weights = fitWeights({
     examples: listTrainingWindows(histories, now).flatMap((window) =>
       buildExamples(catalogue, histories, window),
@@ -83,5 +83,5 @@ export function trainModel({ histories, items, now }) {
     priors: FEATURES.map((feature) => feature.prior),
     regularization: TRAINING.regularization,
   });
-  return { ...catalogue, ...buildBehaviour(histories, indexByItemId, now), weights };
+  return { ...catalogue, ...buildBehaviour(catalogue, histories, now), weights };
 }

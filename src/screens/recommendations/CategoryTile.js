@@ -50,7 +50,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     boxShadow: shadows.card,
   },
-  cover: { height: 84, borderRadius: radius.button },
+  cover: { aspectRatio: 1.7, borderRadius: radius.button },
   iconCover: { alignItems: 'center', justifyContent: 'center' },
   label: { padding: spacing.sm },
 });

@@ -10,6 +10,8 @@ import { ProductRail, ProductRailSkeleton } from './ProductRail';
 import { SurveyOfferCard } from './SurveyOfferCard';
 import { useRecommendationCards } from './useRecommendationCards';
 
+const VISIBLE_CARD_COUNT = 3;
+
 function RecommendedRail({ lists }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -19,9 +21,15 @@ function RecommendedRail({ lists }) {
   return <ProductRail key={lists.isPersonal} title={title} action={action} cards={cards} />;
 }
 
-function OnlineRail({ products }) {
+function OnlineRail({ lists }) {
   const { t } = useTranslation('recommendations');
   const navigation = useNavigation();
+  // What opens the rail above goes last, so that no photo appears twice on the screen.
+  const leadingIds = lists.entries.slice(0, VISIBLE_CARD_COUNT).map((entry) => entry.product.id);
+  const products = [
+    ...lists.onlineProducts.filter(({ id }) => !leadingIds.includes(id)),
+    ...lists.onlineProducts.filter(({ id }) => leadingIds.includes(id)),
+  ];
   return (
     <ProductRail
       title={t('online')}
@@ -59,7 +67,7 @@ export function HomeRails() {
         {(lists) => (
           <>
             <RecommendedRail lists={lists} />
-            <OnlineRail products={lists.onlineProducts} />
+            <OnlineRail lists={lists} />
             <RecentlyViewedRail listedProducts={lists.viewedProducts} />
           </>
         )}

@@ -1,0 +1,53 @@
+// Features that compare an item with the shopper's own categories, prices and visits.
+import { sumBy } from 'es-toolkit';
+import { getPeriod } from '../itemStatistics.js';
+import { getCategoryShares } from '../profile.js';
+
+const EXPOSURE_SMOOTHING = 0.1;
+
+function defineCategoryFeature(weighting) {
+  function bind({ model, profile }) {
+    const shares = getCategoryShares(model.items, profile.sources, weighting);
+    return (item) => Math.sqrt(shares.get(model.items[item].categoryId) ?? 0);
+  }
+  return { prior: 0.5, evidence: 'category', bind };
+}
+
+/** The distance from the shopper's usual price, on a logarithmic scale. */
+function bindPriceGap({ model: { items }, profile }) {
+  const pricedSources = profile.sources.filter(({ item }) => items[item].price > 0);
+  if (pricedSources.length === 0) return () => 0;
+  const meanLogPrice =
+    sumBy(pricedSources, ({ item, longWeight }) => longWeight * Math.log(items[item].price)) /
+    sumBy(pricedSources, ({ longWeight }) => longWeight);
+  return (item) =>
+    items[item].price > 0 ? Math.abs(Math.log(items[item].price) - meanLogPrice) : 0;
+}
+
+/**
+ * How often an average shopper would have bought the item by shopping when this one did.
+ * A high value means that they had many chances and passed it over.
+ */
+function bindExposure({ model, profile }) {
+  const purchaseCounts = new Map();
+  for (const { at } of profile.purchases) {
+    const period = getPeriod(model.builtAt - at);
+    purchaseCounts.set(period, (purchaseCounts.get(period) ?? 0) + 1);
+  }
+  const periods = [...purchaseCounts].map(([period, purchaseCount]) => ({
+    sales: model.statistics.salesByPeriod[period],
+    share: purchaseCount / Math.max(1, model.periodSalesTotals[period]),
+  }));
+  return (item) => {
+    let exposure = EXPOSURE_SMOOTHING;
+    for (const { sales, share } of periods) exposure += share * sales[item];
+    return Math.log(exposure);
+  };
+}
+
+export const HISTORY_FEATURES = [
+  defineCategoryFeature('longWeight'),
+  defineCategoryFeature('shortWeight'),
+  { prior: -0.2, bind: bindPriceGap },
+  { prior: 0, bind: bindExposure },
+];

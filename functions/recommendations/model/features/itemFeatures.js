@@ -1,0 +1,44 @@
+// Features of an item alone: its trends, its age and who buys it.
+import { sum } from 'es-toolkit';
+import { TRENDS } from '../constants.js';
+import { getDecay } from '../history.js';
+
+const COUNT_SMOOTHING = 0.3;
+const MEAN_SMOOTHING = 3;
+const NOVELTY_HALF_LIFE = 14;
+
+function defineCountFeature(prior, selectCounts) {
+  function bind({ model }) {
+    const counts = selectCounts(model.statistics);
+    return (item) => Math.log(COUNT_SMOOTHING + counts[item]);
+  }
+  return { prior, isShared: true, bind };
+}
+
+function bindNovelty({ model }) {
+  const { firstSeenTimes, shopperCounts } = model.statistics;
+  return (item) =>
+    shopperCounts[item] > 0 ? getDecay(model.builtAt - firstSeenTimes[item], NOVELTY_HALF_LIFE) : 0;
+}
+
+/** Positive for an item that mostly heavy shoppers choose. */
+function bindShopperActivity({ model }) {
+  const { logHistoryLengthTotals, shopperCounts } = model.statistics;
+  const overallMean = sum(logHistoryLengthTotals) / Math.max(1, sum(shopperCounts));
+  return (item) =>
+    (logHistoryLengthTotals[item] - overallMean * shopperCounts[item]) /
+    (shopperCounts[item] + MEAN_SMOOTHING);
+}
+
+export const ITEM_FEATURES = [
+  ...TRENDS.purchaseHalfLives.map((_, index) =>
+    defineCountFeature(0.2, ({ purchaseTrends }) => purchaseTrends[index]),
+  ),
+  ...TRENDS.viewHalfLives.map((_, index) =>
+    defineCountFeature(0, ({ viewTrends }) => viewTrends[index]),
+  ),
+  defineCountFeature(0, ({ buyerCounts }) => buyerCounts),
+  defineCountFeature(0, ({ newBuyerTrend }) => newBuyerTrend),
+  { prior: 0, isShared: true, bind: bindNovelty },
+  { prior: 0, isShared: true, bind: bindShopperActivity },
+];
