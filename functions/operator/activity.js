@@ -13,6 +13,7 @@ export function listChanges(previous, fields) {
     .map(([field, to]) => (isPrimitive(to) ? { field, from: previous[field], to } : { field }));
 }
 
+/** `activity` has a `subject` text, `changes` (see listChanges), a `count` and `isCreation`. */
 export async function recordActivity(context, operator, action, activity = {}) {
   const { subject = '', changes = [], count = null, isCreation = false } = activity;
   const createdAt = context.getNow();

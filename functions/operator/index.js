@@ -8,7 +8,12 @@ async function runOperatorAction(context, caller, { action, input }) {
   const { schema, handle } = operatorActions[action];
   const { activity, ...result } =
     (await handle(context, caller, validateInput(schema, input))) ?? {};
-  if (activity !== null) await recordActivity(context, caller.operator, action, activity);
+  if (activity !== null) {
+    // The change is committed, so reporting a failure would only invite a repeat.
+    await recordActivity(context, caller.operator, action, activity).catch((error) =>
+      context.logger.error(`Logging action ${action} by ${caller.userId} failed`, error),
+    );
+  }
   return result;
 }
 

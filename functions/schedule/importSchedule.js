@@ -1,11 +1,9 @@
 // Previews and imports the slots of a schedule file, which name products by code.
 import { chunk, uniq } from 'es-toolkit';
 import { readQuery } from '../core/documents.js';
-import { ErrorCode, getDayKey, ShopError } from '../domain/index.js';
+import { ErrorCode, getDayKey, MAX_IN_FILTER_VALUES, ShopError } from '../domain/index.js';
 import { addSlots, compareWithSchedule, getCoveringPeriod } from './addSlots.js';
 import { describePeriod } from './slotPeriods.js';
-
-const MAX_IN_FILTER_VALUES = 30;
 
 async function resolveProductCodes(db, fileSlots) {
   const offers = fileSlots.flatMap((slot) => [slot, ...slot.companions]);

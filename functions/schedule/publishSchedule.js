@@ -1,7 +1,12 @@
 // Publishes the schedule as one document a day, so the app reads its whole window in eleven reads.
-import { pick, uniq } from 'es-toolkit';
+import { chunk, keyBy, pick, sortBy, uniq } from 'es-toolkit';
 import { readDocuments, readQuery } from '../core/documents.js';
-import { getDayKey, listWindowDayKeys, toProductSummary } from '../domain/index.js';
+import {
+  getDayKey,
+  listWindowDayKeys,
+  MAX_IN_FILTER_VALUES,
+  toProductSummary,
+} from '../domain/index.js';
 
 const PUBLISHED_SLOT_FIELDS = [
   'id',
@@ -14,28 +19,41 @@ const PUBLISHED_SLOT_FIELDS = [
   'revision',
 ];
 
-// The transaction keeps a slower publisher from overwriting the day with older data.
-function publishDay({ db }, dayKey) {
-  return db.runTransaction(async (transaction) => {
-    const slotsQuery = db.collection('slots').where('dayKeys', 'array-contains', dayKey);
-    const slots = await readQuery(slotsQuery, transaction);
-    slots.sort((first, second) => first.startAt - second.startAt);
-    const productIds = uniq(slots.flatMap((slot) => slot.productIds));
-    const productRefs = productIds.map((productId) => db.collection('products').doc(productId));
-    const products = await readDocuments(transaction, productRefs);
+function listProductIds(slots) {
+  return uniq(slots.flatMap((slot) => slot.productIds));
+}
 
-    transaction.set(db.collection('scheduleDays').doc(dayKey), {
-      dayKey,
-      slots: slots.map((slot) => pick(slot, PUBLISHED_SLOT_FIELDS)),
-      productIds,
-      products: products.map(toProductSummary),
-    });
+function buildDayDocument(dayKey, allSlots, productsById) {
+  const slots = allSlots.filter((slot) => slot.dayKeys.includes(dayKey));
+  const productIds = listProductIds(slots);
+  return {
+    dayKey,
+    slots: slots.map((slot) => pick(slot, PUBLISHED_SLOT_FIELDS)),
+    productIds,
+    products: productIds.map((productId) => toProductSummary(productsById[productId])),
+  };
+}
+
+// One transaction, so a slower publisher cannot write older data and a moved slot is never on
+// both days or on neither.
+function publishDaysAtomically({ db }, dayKeys) {
+  return db.runTransaction(async (transaction) => {
+    const slotsQuery = db.collection('slots').where('dayKeys', 'array-contains-any', dayKeys);
+    const slots = sortBy(await readQuery(slotsQuery, transaction), ['startAt']);
+    const productRefs = listProductIds(slots).map((id) => db.collection('products').doc(id));
+    const productsById = keyBy(await readDocuments(transaction, productRefs), ({ id }) => id);
+    for (const dayKey of dayKeys) {
+      const dayRef = db.collection('scheduleDays').doc(dayKey);
+      transaction.set(dayRef, buildDayDocument(dayKey, slots, productsById));
+    }
   });
 }
 
 /** Call after a slot write, with the day keys of its old and new periods. */
 export async function publishDays(context, dayKeys) {
-  await Promise.all(uniq(dayKeys).map((dayKey) => publishDay(context, dayKey)));
+  for (const batchDayKeys of chunk(uniq(dayKeys), MAX_IN_FILTER_VALUES)) {
+    await publishDaysAtomically(context, batchDayKeys);
+  }
 }
 
 /** Call after a change to a product's summary fields, including its status. */

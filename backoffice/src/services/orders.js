@@ -2,6 +2,7 @@
 import {
   DAY_MS,
   getDayStart,
+  MAX_IN_FILTER_VALUES,
   normalizeOrderNumber,
   normalizePhone,
   trackingNumberField,
@@ -10,7 +11,6 @@ import { chunk, uniq } from 'es-toolkit';
 import { OPEN_REFUNDS_SOURCE, ORDERS_TO_SHIP_SOURCE } from './queues.js';
 
 export const MAX_BULK_ORDERS = 2000;
-const MAX_IN_FILTER_VALUES = 30;
 
 const STATUS_FILTERS = [
   'paid',
