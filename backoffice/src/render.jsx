@@ -1,7 +1,7 @@
 // Mounts the back office under its providers.
 import '@mantine/core/styles.css';
 import '@mantine/notifications/styles.css';
-import 'pretendard/dist/web/variable/pretendardvariable-dynamic-subset.css';
+import 'pretendard/dist/web/variable/pretendardvariable.css';
 import './theme/global.css';
 import './locales/index.js';
 import { MantineProvider } from '@mantine/core';

@@ -33,10 +33,10 @@ export function DataTable({ label, columns, rows, minWidth = 720, maxHeight }) {
   );
 }
 
-/** `query` is the result of usePagedQuery. */
+/** Renders nothing unless `query`, a result of usePagedQuery, has more than one page. */
 export function Pager({ query }) {
   const { t } = useTranslation('shell');
-  if (query.pageIndex === 0 && !query.hasNextPage) return null;
+  if (!query.pageIndex && !query.hasNextPage) return null;
   return (
     <Group justify="flex-end" gap={8}>
       <ActionIcon

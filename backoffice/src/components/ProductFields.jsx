@@ -10,15 +10,17 @@ import { useLiveQueries } from '../hooks/useSourceQuery.js';
 import { useFieldProps } from './fields.jsx';
 import { ProductLabel } from './ProductLabel.jsx';
 
+const LABEL_SEPARATOR = ' · ';
+
 function usePickerProps(selectedIds) {
   const { t } = useTranslation('products');
   const { formatWon, localizeField } = useFormat();
   const [typedText, setTypedText] = useState('');
   const { data: selectedProducts = [] } = useLiveQueries(selectedIds.map(getProductSource));
-  const formatLabel = (product) => `${localizeField(product, 'name')} · ${product.code}`;
+  const formatLabel = (product) => localizeField(product, 'name') + LABEL_SEPARATOR + product.code;
 
   // A single picker shows the selection's label in its input, and that text is not a search.
-  const isLabel = selectedProducts.some((product) => formatLabel(product) === typedText);
+  const isLabel = typedText.includes(LABEL_SEPARATOR);
   const { data: matches } = useProductSearch(useSearchText(isLabel ? '' : typedText));
   const products = uniqBy([...(matches ?? []), ...selectedProducts], (product) => product.id);
 

@@ -47,7 +47,7 @@ export function SelectField({ form, name, ...inputProps }) {
 }
 
 export function MultiSelectField({ form, name, ...inputProps }) {
-  return <MultiSelect {...useFieldProps(form, name)} {...inputProps} />;
+  return <MultiSelect {...useFieldProps(form, name)} searchable {...inputProps} />;
 }
 
 /** A date and time in Korea, whatever the computer's zone. The form value is epoch milliseconds. */

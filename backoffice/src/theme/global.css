@@ -7,8 +7,6 @@ body {
 
 :root body .mantine-Input-wrapper {
   --input-height: 2.75rem;
-  --input-bg: var(--sc-card);
-  --input-color: var(--sc-text);
   --input-radius: 0.75rem;
 }
 
@@ -54,6 +52,12 @@ body {
 :root .mantine-Skeleton-root::after,
 :root .mantine-Progress-root {
   background: var(--sc-border);
+}
+
+:root body .mantine-Pill-root {
+  background: var(--sc-primary-tint);
+  color: var(--sc-primary);
+  font-weight: 600;
 }
 
 .mantine-Badge-root {

@@ -13,6 +13,20 @@ const TONES = {
   neutral: ['textSecondary', 'border'],
 };
 
+// Mantine's ten shades for dark surfaces, from text to page background.
+const DARK_PALETTE_TOKENS = [
+  'text',
+  'textSecondary',
+  'textSecondary',
+  'controlBorder',
+  'border',
+  'border',
+  'card',
+  'card',
+  'background',
+  'background',
+];
+
 function buildToneVariables(tone, color, tint) {
   const prefix = `--mantine-color-${tone}`;
   return {
@@ -35,6 +49,8 @@ function buildSchemeVariables(colors) {
     '--mantine-color-placeholder': colors.textSecondary,
     '--mantine-color-anchor': colors.primary,
     '--mantine-color-error': colors.error,
+    '--mantine-color-disabled': colors.border,
+    '--mantine-color-disabled-color': colors.controlBorder,
     '--mantine-color-default': colors.card,
     '--mantine-color-default-hover': colors.background,
     '--mantine-color-default-color': colors.text,
@@ -63,7 +79,10 @@ function resolveVariantColors(input) {
 }
 
 export const theme = createTheme({
-  colors: mapValues(TONES, ([token]) => colorsTuple(lightColors[token])),
+  colors: {
+    ...mapValues(TONES, ([token]) => colorsTuple(lightColors[token])),
+    dark: DARK_PALETTE_TOKENS.map((token) => darkColors[token]),
+  },
   primaryColor: 'primary',
   variantColorResolver: resolveVariantColors,
   fontFamily: '"Pretendard Variable", system-ui, sans-serif',

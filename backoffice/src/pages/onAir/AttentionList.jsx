@@ -48,7 +48,7 @@ export function AttentionList({ gaps, now }) {
   const { t } = useTranslation('onAir');
   const firstGapDayKey = getDayKey(gaps[0]?.startAt ?? now);
   return (
-    <Section title={t('attention.title')} h="100%">
+    <Section title={t('attention.title')}>
       <Stack gap={0} mx={-8}>
         <CountedQueueLink
           name="toShip"

@@ -139,7 +139,7 @@ export function LiveShow({ slot, now }) {
     listSlotOffers(slot).map((offer) => getProductSource(offer.productId)),
   );
   return (
-    <Section h="100%">
+    <Section>
       <QueryState query={query}>
         {(products) => <ShowDetails slot={slot} products={products} now={now} />}
       </QueryState>
@@ -150,7 +150,7 @@ export function LiveShow({ slot, now }) {
 export function NoLiveShow() {
   const { t } = useTranslation('onAir');
   return (
-    <Section h="100%">
+    <Section>
       <EmptyState icon={IoTvOutline} title={t('offAir.title')} message={t('offAir.message')}>
         <Button component={Link} to="/schedule">
           {t('common:seeSchedule')}

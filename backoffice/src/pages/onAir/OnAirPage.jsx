@@ -1,5 +1,5 @@
 // The current show, what comes next, what needs attention, and recent sales.
-import { Grid, Group, Text } from '@mantine/core';
+import { Grid, Group, Stack, Text } from '@mantine/core';
 import {
   addDaysToKey,
   findLiveSlot,
@@ -18,14 +18,14 @@ import { AttentionList } from './AttentionList.jsx';
 import { LiveShow, NoLiveShow } from './LiveShow.jsx';
 import { SalesChart } from './SalesChart.jsx';
 
-const NEXT_SHOW_COUNT = 5;
+const NEXT_SHOW_COUNT = 6;
 
 function NextShows({ slots, productsById, now }) {
   const { t } = useTranslation('onAir');
   const { formatRelativeDay, formatWon } = useFormat();
   const nextSlots = slots.filter((slot) => slot.startAt > now).slice(0, NEXT_SHOW_COUNT);
   return (
-    <Section title={t('next.title')} h="100%">
+    <Section title={t('next.title')} flex={1}>
       {nextSlots.length === 0 && <Text c="dimmed">{t('next.empty')}</Text>}
       {nextSlots.map((slot) => (
         <Group key={slot.id} justify="space-between" wrap="nowrap" gap={8}>
@@ -48,16 +48,16 @@ function Dashboard({ schedule, now, windowEndAt }) {
   return (
     <Grid>
       <Grid.Col span={{ base: 12, lg: 8 }}>
-        {liveSlot ? <LiveShow slot={liveSlot} now={now} /> : <NoLiveShow />}
+        <Stack h="100%">
+          {liveSlot ? <LiveShow slot={liveSlot} now={now} /> : <NoLiveShow />}
+          <SalesChart {...schedule} now={now} />
+        </Stack>
       </Grid.Col>
       <Grid.Col span={{ base: 12, lg: 4 }}>
-        <AttentionList gaps={gaps} now={now} />
-      </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 8 }}>
-        <SalesChart {...schedule} now={now} />
-      </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 4 }}>
-        <NextShows {...schedule} now={now} />
+        <Stack h="100%">
+          <AttentionList gaps={gaps} now={now} />
+          <NextShows {...schedule} now={now} />
+        </Stack>
       </Grid.Col>
     </Grid>
   );

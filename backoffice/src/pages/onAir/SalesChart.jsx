@@ -53,7 +53,7 @@ export function SalesChart({ slots, productsById, now }) {
   );
   const chart = (
     <BarChart
-      h={270}
+      h={230}
       data={bars}
       dataKey="startAt"
       series={[{ name: 'amount', color: 'primary' }]}
@@ -68,7 +68,7 @@ export function SalesChart({ slots, productsById, now }) {
     />
   );
   return (
-    <Section title={t('chart.title')} aside={summary} h="100%">
+    <Section title={t('chart.title')} aside={summary} flex={1}>
       <QueryState query={query}>{() => (totalAmount > 0 ? chart : emptyState)}</QueryState>
     </Section>
   );
