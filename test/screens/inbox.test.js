@@ -18,7 +18,7 @@ function renderWithMessages(messages, route) {
 
 test.each([
   [
-    /^On its way.*Dome pendant lamp and 2 more/,
+    /^Dome pendant lamp and 2 more/,
     { type: 'orderStatus', values: { status: 'shipped', product: PRODUCT, otherItemCount: 2 } },
     { name: 'OrderDetail', params: { orderId: 'subject' } },
   ],

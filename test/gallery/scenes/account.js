@@ -124,8 +124,8 @@ export const scenes = [
   },
   {
     name: 'crash',
-    // A name that is not a string makes My page throw.
-    user: ({ server }) => createShopper(server, { name: null }),
+    // A malformed user document makes My page throw.
+    user: ({ server }) => createShopper(server, { preferredCategories: null }),
     path: 'my',
     prepare: waitForText('Go to Home'),
     expectedConsoleError: /TypeError/,
