@@ -47,20 +47,14 @@ export class ScoreAccumulator {
     this.usedCount = usedCount;
   }
 
-  /** `index` must not have a score yet. */
-  setScore(index, score) {
-    this.scores[index] = score;
-    this.usedIndexes[this.usedCount] = index;
-    this.usedCount += 1;
-  }
-
   removeScores(indexes) {
     const { scores, usedIndexes, usedCount } = this;
     for (const index of indexes) scores[index] = 0;
     this.usedCount = 0;
     for (let used = 0; used < usedCount; used += 1) {
-      const index = usedIndexes[used];
-      if (scores[index] > 0) this.setScore(index, scores[index]);
+      if (scores[usedIndexes[used]] === 0) continue;
+      usedIndexes[this.usedCount] = usedIndexes[used];
+      this.usedCount += 1;
     }
   }
 

@@ -38,12 +38,15 @@ export const TRENDS = {
   periodCount: 26,
 };
 
-export const CANDIDATES = { perSignal: 50, trending: 150, perCategory: 12, categoryCount: 3 };
+export const CANDIDATES = { perSignal: 40, trending: 120, perCategory: 12, categoryCount: 3 };
+
+/** The number of leading candidates that the second ranker reorders. */
+export const SHORTLIST_LENGTH = 50;
 
 export const TRAINING = {
   windowLength: 14,
   windowCount: 2,
   maxWindowShare: 0.15,
   maxShoppersPerWindow: 2000,
-  regularization: 3,
+  regularization: 20,
 };

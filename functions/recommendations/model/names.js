@@ -40,15 +40,24 @@ function buildNameVectors(items) {
   return builder.build(vocabulary.size);
 }
 
+/** Entry (a, b) is the share of b's neighbourhood that a makes up. */
+function buildCoverageGraph(graph) {
+  const reversedGraph = transposeMatrix(graph);
+  const totals = sumColumns(reversedGraph);
+  return mapMatrix(reversedGraph, (value, _, item) => value / totals[item]);
+}
+
 export function buildNameIndex(items) {
   const vectors = buildNameVectors(items);
   const cosines = buildNeighbourGraph(vectors, transposeMatrix(vectors), {
     neighbourCount: NAME_GRAPH.neighbourCount,
     maxGroupSize: NAME_GRAPH.maxItemsPerToken,
   });
+  const nameGraph = mapMatrix(cosines, (cosine) => cosine ** NAME_GRAPH.similarityExponent);
   return {
     itemTokens: mapMatrix(vectors, () => 1),
-    nameGraph: mapMatrix(cosines, (cosine) => cosine ** NAME_GRAPH.similarityExponent),
+    nameGraph,
+    nameCoverageGraph: buildCoverageGraph(nameGraph),
   };
 }
 

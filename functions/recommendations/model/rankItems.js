@@ -1,7 +1,6 @@
 // Ranks items for one shopper with a trained model.
-import { range } from 'es-toolkit';
 import { createCandidateSelector } from './candidates.js';
-import { scoreCandidates } from './ranker.js';
+import { rankCandidates } from './cascade.js';
 import { buildReason, findStrongestEvidence } from './reasons.js';
 
 /**
@@ -13,10 +12,8 @@ export function createItemRanker(model) {
 
   return function rankItems(request) {
     const { profile, candidates, features } = selectCandidates(request);
-    const scores = scoreCandidates(features, model.weights);
-    const evidence = findStrongestEvidence(features, model.weights);
-    const rows = range(candidates.length).sort((first, second) => scores[second] - scores[first]);
-    return rows.map((row) => {
+    const evidence = findStrongestEvidence(features, model.cascade.weights);
+    return rankCandidates(features, model.cascade).map((row) => {
       const item = candidates[row];
       return {
         itemId: model.items[item].id,

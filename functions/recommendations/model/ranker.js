@@ -1,11 +1,11 @@
-// The second stage: a linear softmax ranker, fitted by Newton's method.
+// A linear softmax ranker, fitted by Newton's method.
 // An example is `{ features, targets }`: a column for each feature and a target for each candidate.
 import { sum, sumBy } from 'es-toolkit';
 import { dotProduct, solveLinearSystem } from './linearAlgebra.js';
 
 const MAX_ITERATION_COUNT = 12;
 const MIN_STEP_SIZE = 1 / 64;
-const RELATIVE_TOLERANCE = 3e-4;
+const RELATIVE_TOLERANCE = 2e-3;
 
 export function scoreCandidates(features, weights) {
   const scores = new Float64Array(features[0].length);
@@ -16,34 +16,51 @@ export function scoreCandidates(features, weights) {
   return scores;
 }
 
-function computeLogProbabilities(features, weights) {
+function computeProbabilities(features, weights) {
   const scores = scoreCandidates(features, weights);
-  const maxScore = Math.max(...scores);
-  const logTotal = maxScore + Math.log(sumBy(scores, (score) => Math.exp(score - maxScore)));
-  return new Float32Array(scores).map((score) => score - logTotal);
+  const probabilities = new Float32Array(scores.length);
+  let maxScore = -Infinity;
+  for (const score of scores) maxScore = Math.max(maxScore, score);
+  let total = 0;
+  for (let row = 0; row < scores.length; row += 1) {
+    probabilities[row] = Math.exp(scores[row] - maxScore);
+    total += probabilities[row];
+  }
+  for (let row = 0; row < scores.length; row += 1) probabilities[row] /= total;
+  return probabilities;
+}
+
+function computeCrossEntropy({ features, targets }, weights) {
+  const probabilities = computeProbabilities(features, weights);
+  let crossEntropy = 0;
+  for (let row = 0; row < targets.length; row += 1) {
+    if (targets[row] > 0) crossEntropy -= targets[row] * Math.log(probabilities[row]);
+  }
+  return crossEntropy;
 }
 
 /** Cross-entropy, plus a penalty on the distance from the priors. */
 function computeLoss({ examples, priors, regularization }, weights) {
-  const crossEntropy = sumBy(
-    examples,
-    ({ features, targets }) => -dotProduct(targets, computeLogProbabilities(features, weights)),
-  );
+  const crossEntropy = sumBy(examples, (example) => computeCrossEntropy(example, weights));
   const squaredDistance = sum(weights.map((weight, feature) => (weight - priors[feature]) ** 2));
   return crossEntropy + (regularization / 2) * squaredDistance;
 }
 
 function addDerivatives({ features, targets }, weights, gradient, hessian) {
-  const probabilities = computeLogProbabilities(features, weights).map(Math.exp);
+  const probabilities = computeProbabilities(features, weights);
   const targetTotal = sum(targets);
-  const means = features.map((column) => dotProduct(column, probabilities));
   const deviations = new Float32Array(targets.length);
+  // Many columns are all zero, such as the view features of a shopper with no views.
+  const nonZeroFeatures = [];
   features.forEach((column, feature) => {
-    gradient[feature] += targetTotal * means[feature] - dotProduct(column, targets);
+    if (dotProduct(column, column) === 0) return;
+    nonZeroFeatures.push(feature);
+    const mean = dotProduct(column, probabilities);
+    gradient[feature] += targetTotal * mean - dotProduct(column, targets);
     for (let row = 0; row < column.length; row += 1) {
-      deviations[row] = probabilities[row] * (column[row] - means[feature]);
+      deviations[row] = probabilities[row] * (column[row] - mean);
     }
-    for (let other = 0; other <= feature; other += 1) {
+    for (const other of nonZeroFeatures) {
       hessian[feature][other] += targetTotal * dotProduct(deviations, features[other]);
       hessian[other][feature] = hessian[feature][other];
     }

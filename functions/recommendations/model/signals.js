@@ -10,6 +10,7 @@ const GRAPH_SIGNALS = {
   basketLong: { graph: 'basketGraph', weighting: 'longWeight' },
   basketShort: { graph: 'basketGraph', weighting: 'shortWeight' },
   nameLong: { graph: 'nameGraph', weighting: 'longWeight' },
+  nameCoverage: { graph: 'nameCoverageGraph', weighting: 'longWeight' },
   nameShort: { graph: 'nameGraph', weighting: 'shortWeight' },
 };
 
@@ -41,29 +42,23 @@ function addSimilarShopperSignals(model, sources, signals, similarities) {
   }
 }
 
-function addHistory(model, sources, { history, historyTokens }) {
-  for (const { item, longWeight } of sources) {
-    history.setScore(item, longWeight);
-    historyTokens.addRow(model.itemTokens, item, longWeight);
-  }
-}
-
 /**
- * Returns `computeSignals(profile)`, which gives an accumulator for each of SIGNAL_NAMES, and the
- * history itself by item and by name token. Each call overwrites those of the previous one.
+ * Returns `computeSignals(profile)`, which gives an accumulator for each of SIGNAL_NAMES, and one
+ * for the history's name tokens. Each call overwrites those of the previous one.
  */
 export function createSignalComputer(model) {
   const itemCount = model.items.length;
   const similarities = new ScoreAccumulator(model.shopperItems.rowCount);
   const signals = {
     ...Object.fromEntries(SIGNAL_NAMES.map((name) => [name, new ScoreAccumulator(itemCount)])),
-    history: new ScoreAccumulator(itemCount),
     historyTokens: new ScoreAccumulator(model.itemTokens.columnCount),
   };
 
   return function computeSignals({ sources }) {
     for (const signal of Object.values(signals)) signal.clear();
-    addHistory(model, sources, signals);
+    for (const { item, longWeight } of sources) {
+      signals.historyTokens.addRow(model.itemTokens, item, longWeight);
+    }
     addGraphSignals(model, sources, signals);
     addSimilarShopperSignals(model, sources, signals, similarities);
     // The graphs include this shopper, so the items of their own history score each other.

@@ -3,10 +3,9 @@ import { range } from 'es-toolkit';
 import { DAY_MS } from '../../domain/index.js';
 import { buildBehaviour } from './behaviour.js';
 import { createCandidateSelector } from './candidates.js';
+import { fitCascade } from './cascade.js';
 import { TRAINING } from './constants.js';
-import { FEATURES } from './features/index.js';
 import { buildNameIndex } from './names.js';
-import { fitWeights } from './ranker.js';
 
 function sampleEvenly(values, maxCount) {
   if (values.length <= maxCount) return values;
@@ -76,12 +75,9 @@ function listTrainingWindows(histories, now) {
 export function trainModel({ histories, items, now }) {
   const indexByItemId = new Map(items.map((item, index) => [item.id, index]));
   const catalogue = { items, indexByItemId, ...buildNameIndex(items) };
-  const weights = fitWeights({
-    examples: listTrainingWindows(histories, now).flatMap((window) =>
-      buildExamples(catalogue, histories, window),
-    ),
-    priors: FEATURES.map((feature) => feature.prior),
-    regularization: TRAINING.regularization,
-  });
-  return { ...catalogue, ...buildBehaviour(catalogue, histories, now), weights };
+  const examples = listTrainingWindows(histories, now).flatMap((window) =>
+    buildExamples(catalogue, histories, window),
+  );
+  const cascade = fitCascade(examples);
+  return { ...catalogue, ...buildBehaviour(catalogue, histories, now), cascade };
 }

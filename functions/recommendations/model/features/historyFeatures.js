@@ -2,6 +2,7 @@
 import { sumBy } from 'es-toolkit';
 import { getPeriod } from '../itemStatistics.js';
 import { getCategoryShares } from '../profile.js';
+import { crossWithSales } from './itemFeatures.js';
 
 const EXPOSURE_SMOOTHING = 0.1;
 
@@ -48,6 +49,7 @@ function bindExposure({ model, profile }) {
 export const HISTORY_FEATURES = [
   defineCategoryFeature('longWeight'),
   defineCategoryFeature('shortWeight'),
+  crossWithSales(defineCategoryFeature('longWeight')),
   { prior: -0.2, bind: bindPriceGap },
   { prior: 0, bind: bindExposure },
 ];

@@ -5,6 +5,7 @@ import { getDecay } from '../history.js';
 
 const COUNT_SMOOTHING = 0.3;
 const MEAN_SMOOTHING = 3;
+const CROSS_SCALE = 0.25;
 const NOVELTY_HALF_LIFE = 14;
 
 function defineCountFeature(prior, selectCounts) {
@@ -13,6 +14,16 @@ function defineCountFeature(prior, selectCounts) {
     return (item) => Math.log(COUNT_SMOOTHING + counts[item]);
   }
   return { prior, isShared: true, bind };
+}
+
+/** A feature times the item's log buyer count, so that it can weigh differently for best sellers. */
+export function crossWithSales({ bind, evidence, isShared }) {
+  function bindProduct(context) {
+    const getValue = bind(context);
+    const { buyerCounts } = context.model.statistics;
+    return (item) => CROSS_SCALE * getValue(item) * Math.log(Math.max(1, buyerCounts[item]));
+  }
+  return { prior: 0, evidence, isShared, bind: bindProduct };
 }
 
 function bindNovelty({ model }) {
@@ -39,6 +50,8 @@ export const ITEM_FEATURES = [
   ),
   defineCountFeature(0, ({ buyerCounts }) => buyerCounts),
   defineCountFeature(0, ({ newBuyerTrend }) => newBuyerTrend),
+  crossWithSales(defineCountFeature(0, ({ buyerCounts }) => buyerCounts)),
+  crossWithSales(defineCountFeature(0, ({ purchaseTrends }) => purchaseTrends.at(-1))),
   { prior: 0, isShared: true, bind: bindNovelty },
   { prior: 0, isShared: true, bind: bindShopperActivity },
 ];

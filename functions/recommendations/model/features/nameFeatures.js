@@ -1,29 +1,21 @@
 // Features from the words of item names.
+import { sumBy } from 'es-toolkit';
 import { getTokenShares } from '../names.js';
 import { forEachInRow, getRowLength } from '../sparseMatrix.js';
+import { crossWithSales } from './itemFeatures.js';
 
 const AFFINITY_SMOOTHING = 0.5;
 const SHARE_SMOOTHING = 0.002;
 
 /** How much of the item's name neighbourhood is already in the shopper's history. */
-function bindNameCoverage({ model, signals }) {
-  const { offsets, columns, values } = model.nameGraph;
-  const historyWeights = signals.history.scores;
-  return (item) => {
-    let coveredTotal = 0;
-    let total = 0;
-    for (let entry = offsets[item]; entry < offsets[item + 1]; entry += 1) {
-      coveredTotal += values[entry] * historyWeights[columns[entry]];
-      total += values[entry];
-    }
-    return total > 0 ? Math.sqrt(coveredTotal / total) : 0;
-  };
+function bindNameCoverage({ signals }) {
+  return (item) => Math.sqrt(signals.nameCoverage.scores[item]);
 }
 
 /** How much more often the item's words occur in the shopper's history than in everyone's. */
-function bindWordAffinity({ model, signals }) {
+function bindWordAffinity({ model, profile, signals }) {
   const { itemTokens, tokenShares } = model;
-  const historySize = signals.history.getTotal();
+  const historySize = sumBy(profile.sources, (source) => source.longWeight);
   return (item) => {
     let lift = 1;
     forEachInRow(itemTokens, item, (token) => {
@@ -55,5 +47,6 @@ function bindWordTrend({ model }) {
 export const NAME_FEATURES = [
   { prior: 0.5, evidence: 'name', bind: bindNameCoverage },
   { prior: 0.1, bind: bindWordAffinity },
+  crossWithSales({ bind: bindWordAffinity }),
   { prior: 0, isShared: true, bind: bindWordTrend },
 ];

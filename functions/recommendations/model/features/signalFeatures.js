@@ -1,4 +1,5 @@
 // Features from the personal signals, each as the logarithm of its lift over the mean.
+import { crossWithSales } from './itemFeatures.js';
 
 const LIFT_SCALE = 2;
 
@@ -37,6 +38,7 @@ export const SIGNAL_FEATURES = [
   defineSignalFeature('nameShort', 'name', 0.05),
   defineSignalFeature('similarShoppersLong', 'similarShoppers', 0.15),
   defineSignalFeature('similarShoppersShort', 'similarShoppers', 0.15),
+  crossWithSales(defineSignalFeature('similarShoppersLong', 'similarShoppers', 0)),
   defineNewItemFeature('coPurchaseLong', 'coOccurrence'),
   defineNewItemFeature('basketLong', 'coOccurrence'),
   defineNewItemFeature('nameLong', 'name'),
