@@ -2,7 +2,7 @@
 import { LANGUAGES } from '@showcart/domain';
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
-import { useColorScheme } from 'react-native';
+import { Appearance, useColorScheme } from 'react-native';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { i18n } from '@/locales';
 import { darkColors, lightColors, TEXT_SCALES } from '@/theme';
@@ -31,6 +31,13 @@ export function ThemeProvider({ children }) {
   useLayoutEffect(() => {
     i18n.changeLanguage(language);
   }, [language]);
+
+  // Keyboards and system pickers follow this. react-native-web lacks the function.
+  useLayoutEffect(() => {
+    Appearance.setColorScheme?.(
+      settings.themeMode === 'system' ? 'unspecified' : settings.themeMode,
+    );
+  }, [settings.themeMode]);
 
   const theme = useMemo(
     () => ({

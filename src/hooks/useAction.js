@@ -11,7 +11,10 @@ import { useFormat } from './useFormat';
  * `isErrorInline: true` where the screen shows `error` itself. A call during another is ignored
  * unless `isConcurrent` is true.
  */
-export function useAction(performAction, { isErrorInline = false, isConcurrent = false } = {}) {
+export function useAction(
+  performAction,
+  { isErrorInline = false, isConcurrent = false, requiresNetwork = true } = {},
+) {
   const { formatError } = useFormat();
   const isRunningRef = useRef(false);
   const [isPending, setIsPending] = useState(false);
@@ -24,7 +27,7 @@ export function useAction(performAction, { isErrorInline = false, isConcurrent =
     setError(null);
     try {
       // Firestore would queue an offline write in memory and lose it on restart.
-      if (!onlineManager.isOnline()) throw new ShopError(ErrorCode.OFFLINE);
+      if (requiresNetwork && !onlineManager.isOnline()) throw new ShopError(ErrorCode.OFFLINE);
       await performAction(...args);
     } catch (caughtError) {
       const shopError = toShopError(caughtError);

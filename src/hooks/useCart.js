@@ -43,8 +43,11 @@ export function useCartActions() {
     ]);
   }
 
+  const requiresNetwork = userId !== null;
+
   const saveItem = useAction((item) => applyChanges({ savedItems: [item] }), {
     isConcurrent: true,
+    requiresNetwork,
   });
 
   const addLines = useAction(async (lines) => {
@@ -67,7 +70,7 @@ export function useCartActions() {
         action: { label: t('common:undo'), onPress: () => saveItem.run(item) },
       });
     },
-    { isConcurrent: true },
+    { isConcurrent: true, requiresNetwork },
   );
 
   return {

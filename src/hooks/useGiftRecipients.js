@@ -28,11 +28,14 @@ export function useRecentRecipients() {
 export function useContactPicker(onPicked) {
   const { contacts } = useAdapters();
   const [isRefused, setIsRefused] = useState(false);
-  const pick = useAction(async () => {
-    const { status, name, phoneNumbers } = await contacts.pickContact();
-    setIsRefused(status === 'refused');
-    if (status === 'picked')
-      onPicked({ name, phoneNumbers: [...new Set(phoneNumbers.map(formatPhone))] });
-  });
+  const pick = useAction(
+    async () => {
+      const { status, name, phoneNumbers } = await contacts.pickContact();
+      setIsRefused(status === 'refused');
+      if (status === 'picked')
+        onPicked({ name, phoneNumbers: [...new Set(phoneNumbers.map(formatPhone))] });
+    },
+    { requiresNetwork: false },
+  );
   return { pickContact: pick.run, isRefused };
 }

@@ -1,6 +1,7 @@
 // Showing a payment's outcome, and recording that the shopper has seen it.
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useEffectEvent } from 'react';
+import { focusManager } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useSyncExternalStore } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useSession } from '@/context/SessionContext';
@@ -21,7 +22,8 @@ export function useOrderOutcome(orderId) {
   const { backend } = useAdapters();
   const query = useLiveQuery(getOrderSource(orderId));
   const isFocused = useIsFocused();
-  const shouldAcknowledge = useIsOnline() && isFocused && isSettled(query.data);
+  const isAppActive = useSyncExternalStore(focusManager.subscribe, () => focusManager.isFocused());
+  const shouldAcknowledge = useIsOnline() && isFocused && isAppActive && isSettled(query.data);
   // A failure needs no message: the order stays open and its outcome is shown again.
   const acknowledgement = useAction(() => acknowledgeOrder(backend, orderId), {
     isErrorInline: true,

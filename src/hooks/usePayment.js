@@ -5,6 +5,8 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { payOrder } from '@/services/payments';
 import { useAction } from './useAction';
 
+const PRICE_DEPENDENT_CHOICES = ['couponId', 'instalmentMonths'];
+
 function haveSameAmounts(first, second) {
   return first.expectedTotal === second.expectedTotal && first.pointsUsed === second.pointsUsed;
 }
@@ -29,8 +31,10 @@ export function usePayment({ request, breakdown }) {
 
   // Creating the order consumes the coupon and points, which moves the live price. That is no change.
   const isPending = payment.isPending || orderId !== null;
+  const isOutcomeUnknown = payment.error?.code === ErrorCode.TIMEOUT;
   const hasQuoteChanged =
     !isPending &&
+    !isOutcomeUnknown &&
     !haveSameAmounts(request, agreement.agreed) &&
     !haveSameAmounts(request, agreement.quoted);
   const serverBreakdown =
@@ -46,6 +50,9 @@ export function usePayment({ request, breakdown }) {
   return {
     agreedTotal: agreement.agreed.expectedTotal,
     changedBreakdown,
+    changedChoices: PRICE_DEPENDENT_CHOICES.filter(
+      (name) => request[name] !== agreement.agreed[name],
+    ),
     acceptChange,
     submitPin: payment.run,
     isPending,

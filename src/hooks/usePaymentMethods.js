@@ -1,5 +1,6 @@
 // The shopper's cards.
 import { useQuery } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/context/AdaptersContext';
 import * as paymentMethodService from '@/services/paymentMethods';
@@ -46,6 +47,16 @@ export function useCardRegistration(onRegistered) {
     },
     { isErrorInline: true },
   );
+
+  // If only the response was lost, the card still arrives through the listener.
+  const cardCount = usePaymentMethods().data?.length;
+  const [initialCardCount] = useState(cardCount);
+  const wasResponseLost = registration.error !== null && cardCount > initialCardCount;
+  const completeRegistration = useEffectEvent(onRegistered);
+
+  useEffect(() => {
+    if (wasResponseLost) completeRegistration();
+  }, [wasResponseLost]);
 
   function handleFormMessage(message) {
     const token = paymentMethodService.parseCardToken(message);

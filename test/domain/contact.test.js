@@ -19,7 +19,7 @@ for (const spelling of SPELLINGS) {
   });
 }
 
-for (const text of ['010-2345', '', 'mina', null]) {
+for (const text of ['010-2345', '010-2345-67', '', 'mina', null]) {
   test(`normalizePhone refuses ${JSON.stringify(text)}`, () => {
     assert.equal(normalizePhone(text), null);
   });
@@ -42,6 +42,11 @@ test('a recipient is cast to its clean form', () => {
     address: { postalCode: '04001', line1: '12 Example-ro', line2: '' },
     message: '',
   });
+});
+
+test('decomposed Hangul is stored composed, as the security rules count it', () => {
+  const { name } = recipientSchema.validateSync({ ...RECIPIENT, name: '한민아'.normalize('NFD') });
+  assert.equal(name, '한민아');
 });
 
 for (const character of ['a', '🎁', '한'.normalize('NFD')]) {

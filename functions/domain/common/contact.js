@@ -1,5 +1,6 @@
 // Canonical forms of phone numbers and e-mail addresses, so two spellings compare equal.
-import { parsePhoneNumberFromString } from 'libphonenumber-js/min';
+// The smaller metadata sets check only lengths, and accept a Korean number with digits missing.
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
 
 const DEFAULT_COUNTRY = 'KR';
 

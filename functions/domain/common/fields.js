@@ -25,14 +25,14 @@ export const wonField = createIntegerField(0, MAX_ORDER_SUBTOTAL);
 
 export const timeField = createIntegerField(0, Date.UTC(2100, 0, 1));
 
-/** Trimmed text of `min` to `max` characters. With `min` 0 it defaults to the empty string. */
+/** Trimmed, composed text of `min` to `max` characters. With `min` 0 it defaults to the empty string. */
 export function createTextField(min, max) {
   const tooShortMessage =
     min === 1 ? 'validation:required' : { key: 'validation:minLength', values: { min } };
   const tooLongMessage = { key: 'validation:maxLength', values: { max } };
   return string()
     .typeError('validation:invalid')
-    .trim()
+    .transform((text) => (typeof text === 'string' ? text.normalize('NFC').trim() : text))
     .default('')
     .test('minLength', tooShortMessage, (text) => countCharacters(text) >= min)
     .test('maxLength', tooLongMessage, (text) => countCharacters(text) <= max);

@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { radius, spacing } from '@/theme';
 import { Button } from '../buttons/Button';
@@ -16,6 +17,7 @@ const ICONS = {
 /** An inline message. `action` is `{ label, onPress }`. */
 export function Notice({ message, tone = 'primary', action }) {
   const { colors } = useTheme();
+  useAnnouncement(message);
   return (
     <View style={[styles.notice, { backgroundColor: colors[`${tone}Tint`] }]}>
       <View role="alert" aria-live="polite" accessible style={styles.message}>

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import OTPTextView from 'react-native-otp-textinput';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { fonts, spacing } from '@/theme';
 
 const MASK_CHARACTER = '●';
@@ -11,18 +12,14 @@ const MASK_CHARACTER = '●';
 export function DigitBoxes({ value, isMasked }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const label = t('digitsEntered', { length: value.length });
+  useAnnouncement(label);
   const text = isMasked ? MASK_CHARACTER.repeat(value.length) : value;
   const borderColors = Array.from({ length: PIN_LENGTH }, (_, index) =>
     index === value.length ? colors.primary : colors.controlBorder,
   );
   return (
-    <View
-      accessible
-      role="status"
-      aria-live="polite"
-      aria-label={t('digitsEntered', { length: value.length })}
-      style={styles.display}
-    >
+    <View accessible role="status" aria-live="polite" aria-label={label} style={styles.display}>
       <OTPTextView
         // The library reads its value only when it mounts.
         key={text}

@@ -24,6 +24,8 @@ export function TextField({ label, hint, errorText, onBlur, ...inputProps }) {
       <TextInput
         aria-label={label}
         accessibilityHint={errorText ?? hint}
+        // iOS brings a multiline input above the keyboard only if it does not scroll itself.
+        scrollEnabled={!inputProps.multiline}
         maxFontSizeMultiplier={maxFontSizeMultiplier}
         placeholderTextColor={colors.textSecondary}
         onFocus={() => setIsFocused(true)}

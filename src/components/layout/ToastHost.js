@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useTheme } from '@/context/ThemeContext';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { radius, shadows, sizes, spacing } from '@/theme';
 import { Button } from '../buttons/Button';
 import { AppText } from '../text/AppText';
@@ -13,6 +14,7 @@ const BOTTOM_OFFSET = 92;
 
 function ToastMessage({ message, tone, action }) {
   const { colors } = useTheme();
+  useAnnouncement(message);
 
   function handleActionPress() {
     Toast.hide();

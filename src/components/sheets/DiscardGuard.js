@@ -1,5 +1,5 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
@@ -8,7 +8,14 @@ export function DiscardGuard({ form }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
-  usePreventRemove(form.dirty && !form.isSubmitting, ({ data }) => setBlockedAction(data.action));
+  const hasUnsavedText = form.dirty && !form.isSubmitting;
+  usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
+
+  // On iOS, presenting a modal while a back swipe is being reverted can freeze the screen.
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !hasUnsavedText });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, hasUnsavedText]);
 
   if (!blockedAction) return null;
   return (

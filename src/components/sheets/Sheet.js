@@ -3,19 +3,26 @@ import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } 
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/context/ThemeContext';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { radius, sizes, spacing } from '@/theme';
 import { IconButton } from '../buttons/IconButton';
 import { AppText } from '../text/AppText';
 
 /**
- * A bottom sheet, open while mounted. The backdrop and Android's Back call `onClose`.
+ * A bottom sheet, open while mounted. Unless `isBusy`, the backdrop and Android's Back close it.
  * It covers toasts, so show an error inside it with ErrorNotice.
  */
-export function Sheet({ title, isTitleHidden, onClose, children }) {
+export function Sheet({ title, isTitleHidden, isBusy, onClose, children }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
   const isMotionReduced = useReducedMotion();
+  useCloseOnBlur(onClose);
+
+  function requestClose() {
+    if (!isBusy) onClose();
+  }
+
   return (
     <Modal
       transparent
@@ -23,7 +30,7 @@ export function Sheet({ title, isTitleHidden, onClose, children }) {
       navigationBarTranslucent
       aria-label={title}
       animationType={isMotionReduced ? 'none' : 'fade'}
-      onRequestClose={onClose}
+      onRequestClose={requestClose}
     >
       <KeyboardAvoidingView
         behavior="padding"
@@ -48,11 +55,11 @@ export function Sheet({ title, isTitleHidden, onClose, children }) {
               label={t('close')}
               background="background"
               style={styles.close}
-              onPress={onClose}
+              onPress={requestClose}
             />
           </ScrollView>
         </View>
-        <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={() => onClose()} />
+        <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={requestClose} />
       </KeyboardAvoidingView>
     </Modal>
   );

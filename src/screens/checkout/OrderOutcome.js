@@ -39,7 +39,7 @@ function useOutcomeSummary(order) {
         icon: 'close-circle',
         tone: 'error',
         title: t('result.failedTitle'),
-        message: `${reason} ${t('result.notCharged')}`,
+        message: `${reason} ${t(order.refundStatus ? 'result.lateApproval' : 'result.notCharged')}`,
       };
     }
     case 'cancelled':
@@ -79,7 +79,7 @@ export function OrderOutcome({ order }) {
           <AppText variant="caption" color="textSecondary">
             {t('result.orderNumber')}
           </AppText>
-          <AppText variant="section" color="primary" selectable>
+          <AppText variant="section" color="primary" align="center" selectable>
             {order.orderNumber}
           </AppText>
         </View>

@@ -1,5 +1,6 @@
 // The outcome of a payment: being checked, failed or complete. It follows the order live.
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
+import { encodeLines } from '@showcart/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -10,21 +11,24 @@ import { openTab } from '@/navigation/navigationRef';
 import { spacing } from '@/theme';
 import { OrderOutcome } from './OrderOutcome';
 
-/** Leaves only the tabs beneath this screen, so Back cannot return to a paid checkout. */
-function removePurchaseRoutes(navigation, resultRouteKey) {
+/** Removes the checkout of `encodedLines`, so Back cannot return to a paid purchase. */
+function removePaidCheckout(navigation, encodedLines) {
   const { routes } = navigation.getState();
-  const resultIndex = routes.findIndex((route) => route.key === resultRouteKey);
-  if (resultIndex <= 1) return;
-  const remainingRoutes = [routes[0], ...routes.slice(resultIndex)];
+  const remainingRoutes = routes.filter(
+    ({ name, params }) => name !== 'Checkout' || params?.lines !== encodedLines,
+  );
+  if (remainingRoutes.length === routes.length) return;
   navigation.reset({ index: remainingRoutes.length - 1, routes: remainingRoutes });
 }
 
-function ResultActions({ orderId, hasFailed, isAcknowledging }) {
+function ResultActions({ orderId, isSettled, isAcknowledging }) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
-  const isCheckoutOpen = navigation.getState().routes.some((route) => route.name === 'Checkout');
+  const isCheckoutOpen = useNavigationState(({ routes }) =>
+    routes.some((route) => route.name === 'Checkout'),
+  );
 
-  if (hasFailed && isCheckoutOpen) {
+  if (isSettled && isCheckoutOpen) {
     return (
       <Button
         label={t('result.backToCheckout')}
@@ -50,11 +54,12 @@ export function OrderResultScreen({ navigation, route }) {
   const { orderId } = route.params;
   const { top } = useSafeAreaInsets();
   const { query, isAcknowledging } = useOrderOutcome(orderId);
-  const wasPaid = Boolean(query.data?.statusTimes.paid);
+  const order = query.data;
+  const paidLines = order?.statusTimes.paid ? encodeLines(order.items) : null;
 
   useEffect(() => {
-    if (wasPaid) removePurchaseRoutes(navigation, route.key);
-  }, [navigation, route.key, wasPaid]);
+    if (paidLines) removePaidCheckout(navigation, paidLines);
+  }, [navigation, paidLines]);
 
   return (
     <Screen
@@ -62,12 +67,12 @@ export function OrderResultScreen({ navigation, route }) {
       footer={
         <ResultActions
           orderId={orderId}
-          hasFailed={query.data?.status === 'failed'}
+          isSettled={order !== undefined && order.status !== 'pending'}
           isAcknowledging={isAcknowledging}
         />
       }
     >
-      <QueryState query={query}>{(order) => <OrderOutcome order={order} />}</QueryState>
+      <QueryState query={query}>{() => <OrderOutcome order={order} />}</QueryState>
     </Screen>
   );
 }

@@ -1,6 +1,5 @@
 // The order as it will be paid, with a sheet for each choice.
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, Notice, PriceBreakdown, Screen } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
@@ -41,9 +40,6 @@ export function OrderReview({ checkout, onEditGift }) {
   const { t } = useTranslation('checkout');
   const [sheetName, setSheetName] = useState(null);
   const OpenSheet = SHEETS[sheetName];
-
-  // A sheet is a native modal, so it would stay above the next screen.
-  useFocusEffect(useCallback(() => () => setSheetName(null), []));
 
   return (
     <Screen

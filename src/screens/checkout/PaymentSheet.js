@@ -29,33 +29,51 @@ function PriceChange({ payment }) {
   return (
     <>
       <Notice tone="warning" message={t('priceChange.message', amounts)} />
+      {payment.changedChoices.map((name) => (
+        <Notice key={name} message={t(`priceChange.${name}`)} />
+      ))}
       <PriceBreakdown breakdown={payment.changedBreakdown} />
       <Button label={t('priceChange.accept', amounts)} onPress={payment.acceptChange} />
     </>
   );
 }
 
-function PaymentPinEntry({ payment, paymentMethod, onClose }) {
+function PaymentRefusal({ error, lines, onClose }) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
-  const { formatCard, formatError, formatWon } = useFormat();
+  const { formatError, localizeField } = useFormat();
+  const stateProps = { icon: 'alert-circle-outline', tone: 'error', title: formatError(error) };
+
+  if (error.code !== ErrorCode.SOLD_OUT) {
+    const action = { label: t('result.backToCheckout'), onPress: onClose };
+    return <EmptyState {...stateProps} message={t('result.notCharged')} action={action} />;
+  }
+  const { productId, available } = error.details;
+  const name = localizeField(lines.find((line) => line.productId === productId).product, 'name');
+  const stockText = t(available > 0 ? 'stock.low' : 'stock.none', { name, available });
+  const action = { label: t('changeItems'), onPress: navigation.goBack };
+  return (
+    <EmptyState
+      {...stateProps}
+      message={`${stockText} ${t('result.notCharged')}`}
+      action={action}
+    />
+  );
+}
+
+function PaymentPinEntry({ payment, checkout, onClose }) {
+  const { t } = useTranslation('checkout');
+  const navigation = useNavigation();
+  const { formatCard, formatWon } = useFormat();
 
   if (payment.error && !PIN_PAD_ERROR_CODES.includes(payment.error.code)) {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        tone="error"
-        title={formatError(payment.error)}
-        message={t('result.notCharged')}
-        action={{ label: t('result.backToCheckout'), onPress: onClose }}
-      />
-    );
+    return <PaymentRefusal error={payment.error} lines={checkout.lines} onClose={onClose} />;
   }
   return (
     <>
       <PinEntry
         title={t('enterPin')}
-        subtitle={`${formatWon(payment.agreedTotal)} · ${formatCard(paymentMethod)}`}
+        subtitle={`${formatWon(payment.agreedTotal)} · ${formatCard(checkout.quote.paymentMethod)}`}
         error={payment.error}
         isPending={payment.isPending}
         onComplete={payment.submitPin}
@@ -74,7 +92,7 @@ function PaymentPinEntry({ payment, paymentMethod, onClose }) {
 export function PaymentSheet({ checkout, onClose }) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
-  const { breakdown, paymentMethod } = checkout.quote;
+  const { breakdown } = checkout.quote;
   const payment = usePayment({ request: buildPayRequest(checkout), breakdown });
   const { orderId, changedBreakdown } = payment;
 
@@ -82,15 +100,12 @@ export function PaymentSheet({ checkout, onClose }) {
     if (orderId) navigation.navigate('OrderResult', { orderId });
   }, [navigation, orderId]);
 
-  function closeUnlessPending() {
-    if (!payment.isPending) onClose();
-  }
-
   return (
     <Sheet
       title={t(changedBreakdown ? 'priceChange.title' : 'enterPin')}
       isTitleHidden={!changedBreakdown}
-      onClose={closeUnlessPending}
+      isBusy={payment.isPending}
+      onClose={onClose}
     >
       {changedBreakdown ? (
         <>
@@ -98,7 +113,7 @@ export function PaymentSheet({ checkout, onClose }) {
           <Button variant="plain" label={t('common:cancel')} onPress={onClose} />
         </>
       ) : (
-        <PaymentPinEntry payment={payment} paymentMethod={paymentMethod} onClose={onClose} />
+        <PaymentPinEntry payment={payment} checkout={checkout} onClose={onClose} />
       )}
     </Sheet>
   );

@@ -71,7 +71,7 @@ export function RatingSummary({ summary }) {
 const styles = StyleSheet.create({
   sideBySide: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   average: { alignItems: 'center', gap: spacing.xs, paddingHorizontal: spacing.sm },
-  spread: { flexGrow: 1, alignItems: 'stretch', paddingRight: spacing.xs },
+  spread: { flexShrink: 1, flexGrow: 1, alignItems: 'stretch', paddingRight: spacing.xs },
   number: { paddingVertical: 1, fontVariant: ['tabular-nums'] },
   bars: { flex: 1, justifyContent: 'space-around' },
   bar: { height: 6, borderRadius: radius.round },

@@ -1,6 +1,7 @@
 import { formatClockTime } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useFormat } from '@/hooks/useFormat';
 import { usePinState } from '@/hooks/usePin';
 import { PinPad } from './PinPad';
@@ -11,6 +12,7 @@ export function describePinLock(t, { requiresReset, lockedUntil }) {
 }
 
 export function PinErrorText({ message }) {
+  useAnnouncement(message);
   return (
     <AppText
       role="alert"

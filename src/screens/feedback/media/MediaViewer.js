@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText, IconButton, Row } from '@/components';
 import { VideoPlayer } from '@/components/media/VideoPlayer';
 import { useTheme } from '@/context/ThemeContext';
+import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { spacing } from '@/theme';
 import { getCachePolicy } from './MediaThumbnail';
 
@@ -38,6 +39,7 @@ function Photo({ url, number, isPrivate }) {
 }
 
 export function MediaViewer({ urls, initialIndex, isPrivate, onClose }) {
+  useCloseOnBlur(onClose);
   const { t } = useTranslation('feedback');
   const { colors } = useTheme();
   const { top, bottom } = useSafeAreaInsets();
