@@ -14,6 +14,8 @@ import { BannerCard, SWIPE_THRESHOLD } from './BannerCard';
 
 export const BANNER_PHOTO_HEIGHT = 180;
 const MIN_DETAILS_HEIGHT = 93;
+// An ordinary flick then travels one card.
+const SNAP_MOMENTUM_SECONDS = 0.25;
 
 /** Leaves vertical drags to the page. */
 function configurePanGesture(gesture) {
@@ -108,6 +110,7 @@ export function BannerCarousel({ slots }) {
         loop={false}
         // "page" springs back from a slow drag, however far it went.
         snapMode="nearest"
+        snapMomentum={SNAP_MOMENTUM_SECONDS}
         style={{ width, height: BANNER_PHOTO_HEIGHT + detailsHeight }}
         onConfigurePanGesture={configurePanGesture}
         onSnapToItem={setCurrentIndex}
