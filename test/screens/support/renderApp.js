@@ -60,7 +60,8 @@ export function advanceTime(durationMs) {
 /** Requests a code and enters `code`. This alone completes a ReSignInForm. */
 export async function sendAndEnterCode(code = '204816') {
   fireEvent.press(await screen.findByLabelText('Send code'));
-  fireEvent.changeText(await screen.findByLabelText('Six-digit code'), code);
+  const codeField = await screen.findByLabelText('Six-digit code');
+  await act(async () => fireEvent.changeText(codeField, code));
 }
 
 /** Completes the SignInForm that is on screen. */
