@@ -13,16 +13,13 @@ import { useAction } from './useAction';
 import { useLivePagedQuery } from './useLivePagedQuery';
 import { useOwnCollection } from './useOwnCollection';
 
-export const MAX_EXACT_UNREAD_COUNT = 9;
-
 export function useInbox() {
   return useLivePagedQuery(getInboxSource(useSession().userId));
 }
 
-/** Counts to one above MAX_EXACT_UNREAD_COUNT, which bounds the reads. */
-export function useUnreadCount() {
-  const constraints = { where: [UNREAD_FILTER], limit: MAX_EXACT_UNREAD_COUNT + 1 };
-  return useOwnCollection('inbox', constraints).data?.length ?? 0;
+/** Not a count, so that Home pays one read for it. */
+export function useHasUnreadMessages() {
+  return useOwnCollection('inbox', { where: [UNREAD_FILTER], limit: 1 }).data?.length > 0;
 }
 
 export function useUnreadAnswers() {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { navigationRef } from '@/navigation/navigationRef';
 import { NOW, PRODUCT, SHOPPER_DOCUMENTS, USER_ID } from './support/documents';
-import { pressButton } from './support/purchase';
+import { pressButton, updateDocument } from './support/purchase';
 import { renderApp } from './support/renderApp';
 
 const INBOX_PATH = `users/${USER_ID}/inbox`;
@@ -42,10 +42,13 @@ test.each([
   expect(backend.getDocument(`${INBOX_PATH}/0`).isRead).toBe(true);
 });
 
-test("Home's bell counts the unread messages", async () => {
-  await renderWithMessages([PIN_MESSAGE, PIN_MESSAGE, { ...PIN_MESSAGE, isRead: true }]);
+test("Home's bell is marked until the last message is read", async () => {
+  const backend = await renderWithMessages([PIN_MESSAGE]);
+  await screen.findByLabelText('Inbox, new messages');
 
-  expect(await screen.findByLabelText('Inbox, 2 unread')).toBeOnTheScreen();
+  await updateDocument(backend, `${INBOX_PATH}/0`, { isRead: true });
+
+  expect(await screen.findByLabelText('Inbox')).toBeOnTheScreen();
 });
 
 test('Mark all as read reaches messages beyond the loaded page', async () => {

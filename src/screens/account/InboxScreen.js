@@ -1,14 +1,14 @@
 // Order updates, answers, points and PIN changes, newest first.
 import { useTranslation } from 'react-i18next';
 import { EmptyState, IconButton, PagedList, Screen } from '@/components';
-import { useInbox, useInboxActions, useUnreadCount } from '@/hooks/useInbox';
+import { useHasUnreadMessages, useInbox, useInboxActions } from '@/hooks/useInbox';
 import { openTab } from '@/navigation/navigationRef';
 import { InboxMessage } from './InboxMessage';
 
 export function InboxScreen() {
   const { t } = useTranslation('account');
   const query = useInbox();
-  const hasUnread = useUnreadCount() > 0;
+  const hasUnread = useHasUnreadMessages();
   const { markRead, markAllAction } = useInboxActions();
   return (
     <Screen
