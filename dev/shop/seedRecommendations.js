@@ -17,8 +17,11 @@ const INTEREST_GROUPS = [
   ['curved-monitor', 'desktop', 'hard-drive', 'keyboard'],
   ['skipping-rope', 'boxing-gloves', 'basketball', 'tennis-balls', 'trainers'],
   ['high-tops', 'canvas-sneakers', 'knit-sneakers', 'trainers'],
+  ['bedside-table', 'usb-cable'],
+  ['armchair', 'tablet'],
+  ['basketball', 'high-tops', 'running-shoes'],
 ];
-const VISITORS_PER_GROUP = 6;
+const VISITORS_PER_GROUP = 8;
 
 const VIEWS_BY_LOGIN = {
   mina: ['console-table', 'orchid', 'cafe-chairs'],
@@ -40,7 +43,7 @@ export async function seedRecommendations(context, { accounts }) {
   for (const [groupIndex, productIds] of INTEREST_GROUPS.entries()) {
     for (const visitorIndex of range(VISITORS_PER_GROUP)) {
       const userId = `visitor-${groupIndex}-${visitorIndex}`;
-      const visitAt = now - (1 + groupIndex + visitorIndex) * DAY_MS;
+      const visitAt = now - (1 + (groupIndex + visitorIndex) / 4) * DAY_MS;
       batch.set(getUserRef(db, userId), buildUser({ userId, now: visitAt }));
       batch.set(
         getBrowsingHistoryRef(db, userId),

@@ -94,10 +94,34 @@ test('a reason does not claim that a viewed product was bought', () => {
   assert.equal(entries.find(({ product }) => product.id === 'lamp').reason.type, 'viewedWith');
 });
 
+test('a word shared across categories is not given as a reason', () => {
+  const extraProducts = [buildProduct('dome-lamp', 'Dome lamp', 'lighting')];
+  const shopper = { preferredCategories: ['garden'], orders: [buildOrder(['tent'], 4)] };
+
+  const { entries } = buildList(shopper, { extraProducts });
+
+  assert.equal(entries.find(({ product }) => product.id === 'dome-lamp').reason, null);
+});
+
 test('a viewed product that was not bought is recommended', () => {
   const list = buildList({ history: { viewedProductIds: ['lamp'], viewTimes: [NOW] } });
 
   assert.deepEqual(describeFirstEntry(list), ['lamp', 'viewed', null]);
+});
+
+test("today's view outweighs a long history", () => {
+  const bestSellers = range(20).map((index) => buildProduct(`plant-${index}`, 'Plant', 'garden'));
+  const extraProducts = [...bestSellers, buildProduct('stove', 'Camping stove', 'sports')];
+  const bestSellerIds = bestSellers.map(({ id }) => id);
+  const others = buildBuyers([buildOrder(bestSellerIds, 2)]);
+  const shopper = {
+    orders: [buildOrder(bestSellerIds.slice(0, 10), 2)],
+    history: { viewedProductIds: ['tent'], viewTimes: [NOW] },
+  };
+
+  const { productIds } = buildList(shopper, { others, extraProducts });
+
+  assert.ok(productIds.slice(0, 4).includes('stove'));
 });
 
 test('a preferred category outranks the best seller', () => {

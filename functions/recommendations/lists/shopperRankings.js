@@ -1,5 +1,5 @@
 // Every ranking that goes into one shopper's list, and its weight there.
-import { memoize, uniq } from 'es-toolkit';
+import { memoize, partition, uniq } from 'es-toolkit';
 import { DAY_MS, isPurchasable, listJustBoughtIds } from '../../domain/index.js';
 import { tokenizeName } from '../model/names.js';
 import { createItemRanker } from '../model/rankItems.js';
@@ -43,7 +43,7 @@ export function createRankingsBuilder({ model, scheduledIds, premiereIds }, prod
   return function buildRankings(shopper, now) {
     const { preferredCategories, history, orders } = shopper;
     const events = listShopperEvents(shopper, now);
-    const todayEvents = events.filter((event) => now - event.at < DAY_MS);
+    const [todayEvents, earlierEvents] = partition(events, (event) => now - event.at < DAY_MS);
     const latestItems = uniq(events.map((event) => event.itemId).reverse())
       .filter((productId) => productsById.has(productId))
       .slice(0, PREMIERE_HISTORY_LENGTH)
@@ -56,12 +56,11 @@ export function createRankingsBuilder({ model, scheduledIds, premiereIds }, prod
     const general = rankItems({ events, now, categoryIds: preferredCategories, isEligible });
     const personal = general.filter((entry) => entry.isPersonal);
     const today = todayEvents.length > 0 ? rankItems({ events: todayEvents, now, isEligible }) : [];
-    const wasBought = (id) =>
-      events.some(({ itemId, type }) => itemId === id && type === 'purchase');
+    const earlierIds = new Set(earlierEvents.map((event) => event.itemId));
     return applySettings({
       personal,
       general,
-      today: today.filter((entry) => entry.isPersonal && !wasBought(entry.itemId)),
+      today: today.filter((entry) => entry.isPersonal && !earlierIds.has(entry.itemId)),
       preferred: rankPreferredItems(general, preferredCategories),
       premieres: rankPremieres(
         premieres.filter(({ id }) => isOffered(id)),

@@ -61,7 +61,9 @@ export function buildReason(model, profile, item, evidence) {
         profile,
         (other) => getEntry(nameGraph, other, item) || getEntry(nameGraph, item, other),
       );
-      return { type: 'similarTo', sourceId: items[source].id };
+      // Across categories a shared word is usually chance: "set of two" and "two-person tent".
+      const isSameCategory = items[source].categoryId === items[item].categoryId;
+      return isSameCategory ? { type: 'similarTo', sourceId: items[source].id } : null;
     }
     case 'category':
       return { type: 'sameCategory', categoryId: items[item].categoryId };
