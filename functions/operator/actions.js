@@ -15,7 +15,8 @@ import { copyDay } from '../schedule/addSlots.js';
 import { removeSlot, saveSlot } from '../schedule/editSlot.js';
 import { importSchedule, previewScheduleImport } from '../schedule/importSchedule.js';
 import { getSlotSales } from '../schedule/slotSales.js';
-import { cancelOrderAsOperator, correctShipment, moveOrders } from './orderActions.js';
+import { moveOrders } from './moveOrders.js';
+import { cancelOrderAsOperator, correctShipment } from './orderActions.js';
 
 /**
  * Each action is `{ schema, handle(context, caller, input) }`. The result's `activity` field is the

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { HOUR_MS } from '@showcart/domain';
 import { createSlots } from '../../dev/fixtures/catalogue.js';
 import { createPayingShopper, placeOrder, SAMPLE_SHIPMENT } from '../../dev/fixtures/payments.js';
-import { createOperatorServer } from '../support/operatorServer.js';
+import { createOperatorServer, listOutcomes } from '../support/operatorServer.js';
 
 const OTHER_SHIPMENT = { carrier: 'hanjin', trackingNumber: '000111222333' };
 
@@ -67,6 +67,21 @@ test("a repeated bulk delivery credits each of a shopper's orders once", async (
 
   assert.deepEqual(results, [{ failures: [] }, { failures: [] }]);
   assert.equal((await readPath(`users/${shopper.id}`)).pointsBalance, 3 * 4500);
+});
+
+test('of a shipment and a cancellation at once, exactly one succeeds', async (testContext) => {
+  const { server, shopper, createOrder, moveOrders, readOrder } =
+    await createOrderServer(testContext);
+  const order = await createOrder('paid');
+
+  const [{ failures }, [cancelOutcome]] = await Promise.all([
+    moveOrders('shipped', [order], OTHER_SHIPMENT),
+    listOutcomes([server.callAs(shopper, 'cancelOrder', { orderId: order.id })]),
+  ]);
+
+  const expectedByStatus = { shipped: [0, 'INVALID_TRANSITION'], cancelled: [1, 'ok'] };
+  const { status } = await readOrder(order);
+  assert.deepEqual([failures.length, cancelOutcome], expectedByStatus[status]);
 });
 
 test('shipping again never replaces a tracking number', async (testContext) => {

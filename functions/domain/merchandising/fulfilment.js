@@ -9,10 +9,10 @@ export const MAX_ORDERS_PER_MOVE = 50;
 
 export const OPERATOR_TARGET_STATUSES = ['preparing', 'shipped', 'delivered'];
 
-/** Lists the transitions to `toStatus`, or none. Shipping a paid order passes through preparing. */
-export function listFulfilmentSteps(fromStatus, toStatus) {
-  if (fromStatus === 'paid' && toStatus === 'shipped') return ['preparing', 'shipped'];
-  return canTransitionOrder(fromStatus, toStatus) ? [toStatus] : [];
+/** An operator may also ship a paid order, which then passes through preparing. */
+export function canMoveOrder(fromStatus, toStatus) {
+  const isDirectShipment = fromStatus === 'paid' && toStatus === 'shipped';
+  return isDirectShipment || canTransitionOrder(fromStatus, toStatus);
 }
 
 /** Returns the stored spelling of an order number, or null if `text` is not one. */

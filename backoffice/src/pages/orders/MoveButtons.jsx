@@ -1,8 +1,8 @@
 // A button for each status that some of the orders can move to, and the step that confirms it.
 import { Button, Text } from '@mantine/core';
 import {
+  canMoveOrder,
   CARRIER_IDS,
-  listFulfilmentSteps,
   OPERATOR_TARGET_STATUSES,
   orderShipmentSchema,
   PAGE_SIZE,
@@ -97,7 +97,7 @@ export function MoveButtons({ orders, onMoved }) {
   const [request, setRequest] = useState(null);
   const possibleRequests = OPERATOR_TARGET_STATUSES.map((status) => ({
     status,
-    orders: orders.filter((order) => listFulfilmentSteps(order.status, status).length > 0),
+    orders: orders.filter((order) => canMoveOrder(order.status, status)),
   })).filter((candidate) => candidate.orders.length > 0);
 
   function completeMove() {
