@@ -1,4 +1,4 @@
-// Creates or changes a product. Existing stock counts are never written here.
+// Creates or changes a product. Only the stock of a newly added item is written here.
 import { omit } from 'es-toolkit';
 import { readDocument, readDocuments, readQuery } from '../core/documents.js';
 import { buildSearchTokens, ErrorCode, getStockId, ShopError } from '../domain/index.js';
@@ -21,19 +21,24 @@ async function assertCategoryExists(db, categoryId, transaction) {
   }
 }
 
-/** Creates the missing stock documents. Returns the count of each option, or of the product. */
-async function initializeStock(db, { id: productId, options, initialStock }, transaction) {
-  const items = options.length > 0 ? options : [{ id: null, initialStock }];
-  const stockRefs = items.map((item) => db.collection('stock').doc(getStockId(productId, item.id)));
+/** A product without options has one stock item, whose option id is null. */
+function listStockItems({ options, initialStock }) {
+  return options.length > 0 ? options : [{ id: null, initialStock }];
+}
+
+/**
+ * Returns the count of each stock item. An item that `previousProduct` lacks starts at its
+ * `initialStock`, whatever count an earlier removal left behind.
+ */
+async function initializeStock(db, input, previousProduct, transaction) {
+  const previousIds = previousProduct ? listStockItems(previousProduct).map(({ id }) => id) : [];
+  const items = listStockItems(input);
+  const stockRefs = items.map(({ id }) => db.collection('stock').doc(getStockId(input.id, id)));
   const stocks = await readDocuments(transaction, stockRefs);
-  return items.map((item, index) => {
-    if (stocks[index]) return stocks[index].available;
-    transaction.create(stockRefs[index], {
-      productId,
-      optionId: item.id,
-      available: item.initialStock,
-    });
-    return item.initialStock;
+  return items.map(({ id: optionId, initialStock }, index) => {
+    if (stocks[index] && previousIds.includes(optionId)) return stocks[index].available;
+    transaction.set(stockRefs[index], { productId: input.id, optionId, available: initialStock });
+    return initialStock;
   });
 }
 
@@ -60,7 +65,8 @@ export async function saveProduct(context, caller, input) {
     const previousProduct = await readAtRevision(productRef, input.revision, transaction);
     await assertCodeIsFree(db, input, transaction);
     await assertCategoryExists(db, input.categoryId, transaction);
-    const fields = buildProductFields(input, await initializeStock(db, input, transaction));
+    const stockCounts = await initializeStock(db, input, previousProduct, transaction);
+    const fields = buildProductFields(input, stockCounts);
 
     // The refresh also publishes the product, and the sweep completes it after a crash.
     addFlagRefresh(db, transaction, input.id);

@@ -13,9 +13,9 @@ export function correctShipment({ db }, caller, { orderId, shipment }) {
       throw new ShopError(ErrorCode.INVALID_TRANSITION, { reason: order.status });
     }
     transaction.update(orderRef, { shipment });
-    return {
-      activity: { subject: order.orderNumber, changes: listChanges(order.shipment, shipment) },
-    };
+    // A tracking number leads to a person and the log outlives an account, so it has no values.
+    const changes = listChanges(order.shipment, shipment).map(({ field }) => ({ field }));
+    return { activity: { subject: order.orderNumber, changes } };
   });
 }
 

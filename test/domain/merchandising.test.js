@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { readdirSync, readFileSync } from 'node:fs';
 import { test } from 'node:test';
-import { findScheduleGaps, summarizeSlotSale } from '@showcart/domain';
-import { flattenObject, uniq } from 'es-toolkit';
+import { findScheduleGaps, slotEditSchema, summarizeSlotSale } from '@showcart/domain';
+import { flattenObject, range, uniq } from 'es-toolkit';
 import { listWeekDayKeys } from '../../backoffice/src/pages/schedule/week.js';
-import { getOrdersSource } from '../../backoffice/src/services/orders.js';
+import { getOrdersSource, readOrdersByNumber } from '../../backoffice/src/services/orders.js';
 
 const toPeriod = ([startAt, endAt]) => ({ startAt, endAt });
 
@@ -41,6 +41,32 @@ test("a slot's sale counts only the items that were on air", () => {
   ];
 
   assert.deepEqual(summarizeSlotSale(items), { slotId: 'evening', quantity: 2, amount: 78_000 });
+});
+
+for (const [url, isAccepted] of [
+  ['https://example.com/live.m3u8', true],
+  ['http://127.0.0.1:7402/clip.mp4', true],
+  ['http://192.168.0.12/clip.mp4', true],
+  ['http://example.com/live.m3u8', false],
+  ['http://10.0.0.1.example.com/live.m3u8', false],
+]) {
+  test(`the address ${url} is ${isAccepted ? 'accepted' : 'refused'}`, () => {
+    assert.equal(slotEditSchema.fields.videoUrl.isValidSync(url), isAccepted);
+  });
+}
+
+test('a long list of order numbers finds queued and shipped orders, and no others', async () => {
+  const queue = range(40).map((index) => ({ orderNumber: `queued-${index}` }));
+  const expectedOrders = [...queue.slice(1), { orderNumber: 'shipped' }];
+  const readSource = async ({ where: [[field, , values]] }) =>
+    field === 'status' ? queue : values.map((orderNumber) => ({ orderNumber }));
+
+  const orders = await readOrdersByNumber(
+    { readSource },
+    expectedOrders.map((order) => order.orderNumber),
+  );
+
+  assert.deepEqual(orders, expectedOrders);
 });
 
 test('a Sunday is the last day of its week', () => {

@@ -52,6 +52,17 @@ test('editing a product leaves its stock alone', async (testContext) => {
   assert.equal((await readPath('stock/chair')).available, 100);
 });
 
+test('removing every option does not revive the stock from before them', async (testContext) => {
+  const { product, runAction, readPath } = await createOperatorServer(testContext);
+  const options = [{ id: 'teal', label: 'Teal', extraPrice: 0, initialStock: 7 }];
+  await runAction('saveProduct', { ...product, options });
+
+  await runAction('saveProduct', { ...product, revision: 2, options: [] });
+
+  assert.equal((await readPath('stock/chair')).available, 0);
+  assert.equal((await readPath('products/chair')).status, 'soldOut');
+});
+
 test("a stale edit is refused and keeps the colleague's change", async (testContext) => {
   const { product, runAction, readPath } = await createOperatorServer(testContext);
   await runAction('saveProduct', { ...product, basePrice: 45_000 });

@@ -103,6 +103,16 @@ test("a shipped order's tracking number can be corrected", async (testContext) =
   assert.deepEqual((await readOrder(order)).shipment, OTHER_SHIPMENT);
 });
 
+test('the activity log keeps no tracking number', async (testContext) => {
+  const { createOrder, runAction, readCollection } = await createOrderServer(testContext);
+  const order = await createOrder('shipped');
+
+  await runAction('correctShipment', { orderId: order.id, shipment: OTHER_SHIPMENT });
+
+  const [entry] = await readCollection('activity');
+  assert.deepEqual(entry.changes.map(Object.keys), [['field'], ['field']]);
+});
+
 test("an operator's cancellation refunds the order", async (testContext) => {
   const { createOrder, runAction, readOrder } = await createOrderServer(testContext);
   const order = await createOrder('preparing');

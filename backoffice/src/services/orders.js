@@ -7,7 +7,7 @@ import {
   normalizePhone,
   trackingNumberField,
 } from '@showcart/domain';
-import { chunk, uniq } from 'es-toolkit';
+import { chunk, difference } from 'es-toolkit';
 import { OPEN_REFUNDS_SOURCE, ORDERS_TO_SHIP_SOURCE } from './queues.js';
 
 export const MAX_BULK_ORDERS = 2000;
@@ -52,19 +52,27 @@ export function getOrdersSource({ filter, dayKey, searchText }) {
   return { collection: 'orders', where, orderBy: [['createdAt', 'desc']] };
 }
 
-export async function readOrdersByNumber(backend, orderNumbers) {
-  const pages = await Promise.all(
-    chunk(uniq(orderNumbers), MAX_IN_FILTER_VALUES).map((pageNumbers) =>
-      backend.readSource({ collection: 'orders', where: [['orderNumber', 'in', pageNumbers]] }),
-    ),
-  );
-  return pages.flat();
-}
-
 export function readOldestOrdersToShip(backend) {
   return backend.readSource({
     ...ORDERS_TO_SHIP_SOURCE,
     orderBy: [['createdAt', 'asc']],
     limit: MAX_BULK_ORDERS,
   });
+}
+
+export async function readOrdersByNumber(backend, orderNumbers) {
+  const numbers = new Set(orderNumbers);
+  // A long list is mostly the queue, which one query reads in place of one for every 30 numbers.
+  const queue = numbers.size > MAX_IN_FILTER_VALUES ? await readOldestOrdersToShip(backend) : [];
+  const queuedOrders = queue.filter((order) => numbers.has(order.orderNumber));
+  const otherNumbers = difference(
+    [...numbers],
+    queuedOrders.map((order) => order.orderNumber),
+  );
+  const pages = await Promise.all(
+    chunk(otherNumbers, MAX_IN_FILTER_VALUES).map((pageNumbers) =>
+      backend.readSource({ collection: 'orders', where: [['orderNumber', 'in', pageNumbers]] }),
+    ),
+  );
+  return [...queuedOrders, ...pages.flat()];
 }

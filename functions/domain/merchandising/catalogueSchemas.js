@@ -32,7 +32,7 @@ export const productCodeField = string()
   .required('validation:required')
   .matches(/^[A-Z0-9][A-Z0-9_-]{0,19}$/, 'products:validation.code');
 
-// Applies only where no stock document exists yet. Later changes are deltas.
+// Applies only to a new product or option. Later changes are deltas.
 const initialStockField = createIntegerField(0, MAX_STOCK_CHANGE).default(0);
 
 function createEntityListField(itemSchema, max) {

@@ -15,10 +15,19 @@ export const rateField = number()
   .max(100, 'validation:rate')
   .test('decimals', 'validation:rate', (rate) => !rate || Number(rate.toFixed(2)) === rate);
 
+// Phones block plain HTTP, so it is accepted only for loopback and private network addresses.
+const HTTPS_URL_PATTERN = /^https:\/\/[^\s/]\S*$/i;
+const LOCAL_URL_PATTERN =
+  /^http:\/\/((127|10)\.\d+|192\.168|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+(:\d+)?\/\S*$/;
+
 export const urlField = string()
   .trim()
   .max(2000, 'validation:url')
-  .matches(/^https?:\/\/[^\s/]+\S*$/i, { message: 'validation:url', excludeEmptyString: true });
+  .test(
+    'url',
+    'validation:url',
+    (url) => !url || HTTPS_URL_PATTERN.test(url) || LOCAL_URL_PATTERN.test(url),
+  );
 
 export function createChoiceField(choices) {
   return string().oneOf(choices, 'validation:required').required('validation:required');

@@ -89,6 +89,7 @@ export function ProductPanel({ product, onClose }) {
     onClose,
   });
   const { form } = panel;
+  const hasOwnStock = product.options?.length === 0;
   const lineOptions = PRODUCT_LINES.map((value) => ({ value, label: t(`labels.${value}`) }));
   return (
     <FormPanel {...panel} size={680} title={product.id ? t('edit') : t('new')}>
@@ -124,7 +125,7 @@ export function ProductPanel({ product, onClose }) {
           description={t('fields.codeHint')}
         />
         <WonField form={form} name="basePrice" label={t('fields.basePrice')} />
-        {!product.id && form.values.options.length === 0 && (
+        {!hasOwnStock && form.values.options.length === 0 && (
           <NumberField form={form} name="initialStock" label={t('fields.initialStock')} />
         )}
       </FieldRow>
