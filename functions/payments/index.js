@@ -35,7 +35,7 @@ export const callables = {
     access: 'signedIn',
     schema: payRequestSchema,
     // Few large instances: each one is another writer of the hot stock document. See docs/rush.md.
-    options: { cpu: 4, memory: '2GiB', concurrency: 250, maxInstances: 8 },
+    options: { cpu: 4, memory: '2GiB', concurrency: 250, maxInstances: 5 },
     handle: verifyPinAndPay,
   },
 };

@@ -7,12 +7,15 @@ import { ErrorCode, mergeLines, ShopError } from '../domain/index.js';
 import { getOrderRef } from '../orders/orderDocument.js';
 import { getBillingKeysRef, getPaymentMethodsRef } from './paymentRefs.js';
 
-function toComparableLines(lines) {
-  return sortBy(mergeLines(lines), ['productId', 'optionId']);
+// Coupon, points and total are not compared: the first attempt's holds change what Checkout offers.
+function toComparablePurchase(lines, { recipient, isGift, paymentMethodId }) {
+  const sortedLines = sortBy(mergeLines(lines), ['productId', 'optionId']);
+  return { lines: sortedLines, recipient, isGift, paymentMethodId };
 }
 
-function assertSameCart(order, request) {
-  if (!isEqual(toComparableLines(order.items), toComparableLines(request.lines))) {
+function assertSamePurchase(order, request) {
+  const orderedPurchase = toComparablePurchase(order.items, order);
+  if (!isEqual(orderedPurchase, toComparablePurchase(request.lines, request))) {
     throw new ShopError(ErrorCode.IDEMPOTENCY_CONFLICT, { orderId: order.id });
   }
 }
@@ -46,7 +49,7 @@ export async function readPayerState(db, reader, request, prefetchRefs = []) {
   const documents = zipObject(Object.keys(refsByName), snapshots.map(toDocument));
 
   assertActiveUser(documents.user);
-  if (documents.existingOrder) assertSameCart(documents.existingOrder, request);
+  if (documents.existingOrder) assertSamePurchase(documents.existingOrder, request);
   else assertCanCreateOrder(documents, request);
   return { ...documents, snapshots };
 }

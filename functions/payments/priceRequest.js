@@ -40,8 +40,10 @@ async function readLineDocuments(db, lines) {
 // Only the reservation decides who gets a unit. This spares the rest a PIN hash and an order.
 function assertLineAvailable({ line, product, stock }) {
   assertStockItem(product, line.optionId);
-  if (product.status === 'ended' || (stock?.available ?? 0) < line.quantity) {
-    throw new ShopError(ErrorCode.SOLD_OUT, pick(line, ['productId', 'optionId']));
+  const available = product.status === 'ended' ? 0 : (stock?.available ?? 0);
+  if (available < line.quantity) {
+    const { productId, optionId } = line;
+    throw new ShopError(ErrorCode.SOLD_OUT, { productId, optionId, available });
   }
 }
 
@@ -59,7 +61,7 @@ function buildOrderItem({ line, product }, slots, now) {
 }
 
 function assertPayable(request, breakdown, offeredMonths) {
-  if (breakdown.total !== request.expectedTotal) {
+  if (breakdown.total !== request.expectedTotal || breakdown.pointsUsed !== request.pointsUsed) {
     throw new ShopError(ErrorCode.PRICE_CHANGED, { breakdown });
   }
   if (breakdown.total > 0 && breakdown.total < MIN_CHARGE_AMOUNT) {
@@ -85,15 +87,11 @@ export async function priceRequest({ db, getNow }, request, { user, card, coupon
   lineDocuments.forEach(assertLineAvailable);
 
   const items = lineDocuments.map((documents) => buildOrderItem(documents, slots, now));
-  const breakdown = priceOrder({
-    lines: items,
-    coupon,
-    cardDiscounts,
-    issuer,
-    pointsUsed: request.pointsUsed,
-    pointsBalance: user.pointsBalance,
-    now,
-  });
+  const { pointsBalance } = user;
+  const priceInput = { lines: items, coupon, cardDiscounts, issuer, pointsBalance, now };
+  // After a price drop the points can exceed what is left to pay, which is PRICE_CHANGED too.
+  const pointsUsed = Math.min(request.pointsUsed, priceOrder(priceInput).maxPoints);
+  const breakdown = priceOrder({ ...priceInput, pointsUsed });
   const { total } = breakdown;
   assertPayable(request, breakdown, listInstalmentMonths({ instalmentOffers, issuer, total, now }));
   return { items, breakdown, pricedAt: now };

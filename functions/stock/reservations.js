@@ -1,6 +1,5 @@
 // An order's hold on stock. A reservation's path derives from the item and the order, so reserving
 // and releasing are each idempotent.
-import { pick } from 'es-toolkit';
 import { ErrorCode } from '../domain/index.js';
 import { changeStock } from './changeStock.js';
 import { getStockRef } from './stockItems.js';
@@ -33,9 +32,10 @@ function releaseItem(context, orderId, item) {
 
 async function tryReserveItem(context, orderId, item) {
   try {
-    const { isReserved } = await reserveItem(context, orderId, item);
+    const { isReserved, available } = await reserveItem(context, orderId, item);
     if (isReserved) return null;
-    return { code: ErrorCode.SOLD_OUT, details: pick(item, ['productId', 'optionId']) };
+    const { productId, optionId } = item;
+    return { code: ErrorCode.SOLD_OUT, details: { productId, optionId, available } };
   } catch (error) {
     context.logger.warn(`Stock reservation for order ${orderId} failed`, error);
     return { code: ErrorCode.BUSY, details: {} };

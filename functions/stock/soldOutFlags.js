@@ -53,11 +53,3 @@ export async function completeFlagRefresh(context, productId) {
     if (refresh?.requestId === appliedRequestId) transaction.delete(refreshRef);
   });
 }
-
-/** Recomputes the flags and republishes the product. Call after its options or status change. */
-export async function refreshSoldOutFlags(context, productId) {
-  const batch = context.db.batch();
-  addFlagRefresh(context.db, batch, productId);
-  await batch.commit();
-  await completeFlagRefresh(context, productId);
-}

@@ -66,6 +66,17 @@ test('the same key with another cart is refused', async (testContext) => {
   });
 });
 
+test('the same key with another recipient, gift flag or card is refused', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  const idempotencyKey = randomUUID();
+  await shop.pay({ idempotencyKey });
+  const recipient = { name: 'Jiwoo Park', phone: '010-9876-5432', address: SAMPLE_ADDRESS };
+
+  for (const change of [{ recipient }, { isGift: true }, { paymentMethodId: 'another' }]) {
+    await assert.rejects(shop.pay({ idempotencyKey, ...change }), { code: 'IDEMPOTENCY_CONFLICT' });
+  }
+});
+
 test('two shoppers with the same key get separate orders', async (testContext) => {
   const shop = await createPaymentShop(testContext);
   const otherShopper = await createPayingShopper(shop.server);

@@ -8,6 +8,7 @@ import {
   createProduct,
   createSlots,
 } from '../../dev/fixtures/catalogue.js';
+import { grantPoints } from '../../dev/fixtures/payments.js';
 import { createPaymentShop } from '../support/paymentShop.js';
 
 const LIVE_TOTAL = 35_100;
@@ -53,6 +54,21 @@ test('a lower total than the agreed one is also refused', async (testContext) =>
   const shop = await createLiveShop(testContext);
 
   await assert.rejects(shop.pay({ expectedTotal: 44_100 }), { code: 'PRICE_CHANGED' });
+});
+
+test('a price drop below the points used answers with fewer points', async (testContext) => {
+  const shop = await createLiveShop(testContext);
+  await grantPoints(shop.server, shop.shopper, 44_100);
+
+  const error = await shop
+    .pay({ pointsUsed: 44_100, expectedTotal: 0 })
+    .catch((refusal) => refusal);
+
+  assert.equal(error.code, 'PRICE_CHANGED');
+  assert.deepEqual(pick(error.details.breakdown, ['pointsUsed', 'total']), {
+    pointsUsed: LIVE_TOTAL,
+    total: 0,
+  });
 });
 
 test('an order that is settled after the slot ends keeps the live price', async (testContext) => {

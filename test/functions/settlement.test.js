@@ -129,6 +129,15 @@ test('an order stays pending for as long as the payment lookup fails', async (te
   assert.equal(await readStatus(shop, orderId), 'pending');
 });
 
+test('an order stays pending for as long as its charge is processing', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  const orderId = await payWithFault(shop, 'stayProcessing');
+
+  await shop.sweepAfter(HOUR_MS);
+
+  assert.equal(await readStatus(shop, orderId), 'pending');
+});
+
 const LATE_APPROVAL_TRIGGERS = {
   webhook: (shop) => shop.deliverWebhook(shop.gateway.sentWebhooks[0]),
   sweep: (shop) => shop.sweepAfter(HOUR_MS),
@@ -137,7 +146,7 @@ const LATE_APPROVAL_TRIGGERS = {
 for (const [triggerName, runTrigger] of Object.entries(LATE_APPROVAL_TRIGGERS)) {
   test(`the ${triggerName} refunds an approval that follows the timeout`, async (testContext) => {
     const shop = await createPaymentShop(testContext);
-    const orderId = await payWithFault(shop, 'stayProcessing');
+    const orderId = await payWithFault(shop, 'stayQueued');
     await shop.sweepAfter(PENDING_TIMEOUT_MS);
     await shop.gateway.ledger.approvePayment(orderId);
 

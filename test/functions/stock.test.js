@@ -65,7 +65,7 @@ test('of two orders of 3 at once on a stock of 5, one is sold out and uncharged'
 
   assert.deepEqual((await shop.readOrder(orderId)).failure, {
     code: 'SOLD_OUT',
-    details: { productId: shop.product.id, optionId: null },
+    details: { productId: shop.product.id, optionId: null, available: 2 },
   });
   assert.equal(await shop.readStock(), 2);
   assert.deepEqual(shop.listCharges(), [135_000]);
@@ -101,7 +101,7 @@ test('a sold-out option is refused before an order exists', async (testContext) 
 
   await assert.rejects(shop.pay({ lines: [{ ...item, quantity: 2 }], expectedTotal: 90_000 }), {
     code: 'SOLD_OUT',
-    details: item,
+    details: { ...item, available: 1 },
   });
   assert.deepEqual(await shop.listPath('orders'), []);
 });

@@ -36,6 +36,10 @@ const OPERATIONS = {
     if (ledger.findPayment(orderId)) return answerRepeatedCharge(ledger.findPayment(orderId));
     const card = ledger.findCard(charge.billingKey);
     if (card?.behaviour === 'hang') return null;
+    if (fault === 'stayQueued') {
+      ledger.startPayment(charge, 'queued');
+      return buildRefusal(504, 'TIMEOUT');
+    }
 
     const payment = ledger.startPayment(charge);
     if (!card || card.behaviour === 'decline' || fault === 'decline') {
@@ -52,7 +56,8 @@ const OPERATIONS = {
 
   findPayment(ledger, { params }) {
     const payment = ledger.findPayment(params.orderId);
-    return payment ? { status: 200, body: payment } : buildRefusal(404, 'PAYMENT_NOT_FOUND');
+    if (!payment || payment.status === 'queued') return buildRefusal(404, 'PAYMENT_NOT_FOUND');
+    return { status: 200, body: payment };
   },
 
   async refundPayment(ledger, { params }) {

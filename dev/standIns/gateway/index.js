@@ -11,8 +11,8 @@ import { buildSignedWebhook, createWebhookSender } from './webhooks.js';
  * - `sendWebhook({ rawBody, headers })` replaces delivery to `webhookUrl`. It is awaited before
  *   the API answers.
  * - `selectFault(operation, orderId)` returns null, "unavailable" (503), "hang" (no effect and no
- *   answer) or "loseAnswer" (an effect and no answer); for "chargeCard" also "decline" or
- *   "stayProcessing" (until `ledger.approvePayment`).
+ *   answer) or "loseAnswer" (an effect and no answer); for "chargeCard" also "decline",
+ *   "stayProcessing" or "stayQueued" (no lookup finds it), both until `ledger.approvePayment`.
  */
 export async function startGateway({
   host,

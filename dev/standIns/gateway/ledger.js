@@ -41,8 +41,8 @@ export function createLedger(onPaymentUpdated) {
     deleteBillingKey: (billingKey) => cardsByBillingKey.delete(billingKey),
     listBillingKeys: () => [...cardsByBillingKey.keys()],
 
-    startPayment(charge) {
-      const payment = { ...charge, status: 'processing', declineReason: null };
+    startPayment(charge, status = 'processing') {
+      const payment = { ...charge, status, declineReason: null };
       paymentsByOrderId.set(charge.orderId, payment);
       return payment;
     },

@@ -22,7 +22,7 @@ export function decidePaymentOutcome(order, payment, now) {
     const details = { reason: payment.declineReason ?? null };
     return { status: 'failed', failure: { code: ErrorCode.CARD_DECLINED, details } };
   }
-  if (now >= order.createdAt + PENDING_ORDER_TIMEOUT_MS) {
+  if (paymentStatus !== 'processing' && now >= order.createdAt + PENDING_ORDER_TIMEOUT_MS) {
     return { status: 'failed', failure: { code: ErrorCode.TIMEOUT, details: {} } };
   }
   return { status: 'pending', failure: null };
