@@ -8,7 +8,6 @@ import { useSchedule } from '@/context/ScheduleContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useRecommendations } from '@/hooks/useRecommendations';
 import { useRecommendedIds } from '@/hooks/useRecommendedIds';
-import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { RemindButton } from '@/screens/schedule/RemindButton';
 import { spacing } from '@/theme';
 
@@ -36,7 +35,6 @@ export function NextShowCard() {
   const navigation = useNavigation();
   const { formatRelativeDay, localizeField } = useFormat();
   const { todayKey } = useSchedule();
-  const isStacked = useIsStackedLayout();
   const show = useNextShow();
   if (!show) return null;
 
@@ -46,9 +44,9 @@ export function NextShowCard() {
     time: formatClockTime(slot.startAt),
   };
   return (
-    <Card style={!isStacked && styles.row}>
+    <Card>
       <Touchable
-        style={[styles.row, styles.show]}
+        style={styles.show}
         onPress={() => navigation.push('Product', { productId: product.id })}
       >
         <ProductImage uri={product.images[0]} size={60} />
@@ -65,7 +63,6 @@ export function NextShowCard() {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
-  show: { flexGrow: 1, flexShrink: 1, gap: spacing.md },
+  show: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   text: { flex: 1 },
 });

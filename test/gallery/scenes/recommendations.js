@@ -1,4 +1,5 @@
 import { createShopper } from '../../../dev/fixtures/accounts.js';
+import { placeOrder } from '../../../dev/fixtures/payments.js';
 import { getButton } from '../../e2e/support/app.js';
 
 function createNewShopper({ server }) {
@@ -40,6 +41,27 @@ export const scenes = [
     user: 'joon',
     path: 'preferences',
     prepare: ({ page }) => page.getByRole('button', { name: /^Clear my history/ }).click(),
+  },
+  {
+    name: 'next-show',
+    user: 'mina',
+    async path({ server, user }) {
+      const order = await placeOrder(server, user, { lines: [{ productId: 'aloe', quantity: 1 }] });
+      return `orders/${order.id}/result`;
+    },
+    prepare: ({ page }) => page.getByText(/^For you ·/).scrollIntoViewIfNeeded(),
+  },
+  {
+    name: 'view-all-offline',
+    user: 'mina',
+    path: 'recommendations',
+    async prepare({ page }) {
+      await page
+        .getByRole('button', { name: /^Not interested/ })
+        .first()
+        .waitFor();
+      await page.context().setOffline(true);
+    },
   },
   { name: 'similar', path: 'products/armchair', prepare: scrollToRail('Similar products') },
 ];
