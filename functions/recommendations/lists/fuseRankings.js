@@ -1,23 +1,32 @@
 // Reciprocal rank fusion.
+import { sumBy } from 'es-toolkit';
 import { getRankScore } from '../../domain/index.js';
+
+function findStrongestReason(contributions) {
+  for (const { getReason } of contributions.toSorted(
+    (first, second) => second.score - first.score,
+  )) {
+    const reason = getReason();
+    if (reason) return reason;
+  }
+  return null;
+}
 
 /**
  * `rankings` is `[{ weight, entries }]`. Returns `{ itemId, score, getReason }` for each item, with
  * the reason of the ranking that gave it most.
  */
 export function fuseRankings(rankings) {
-  const fusedById = new Map();
+  const contributionsById = new Map();
   for (const { weight, entries } of rankings) {
     entries.forEach(({ itemId, getReason }, index) => {
-      const contribution = weight * getRankScore(index);
-      const fused = fusedById.get(itemId) ?? { itemId, score: 0, maxContribution: 0, getReason };
-      fused.score += contribution;
-      if (contribution > fused.maxContribution) {
-        fused.maxContribution = contribution;
-        fused.getReason = getReason;
-      }
-      fusedById.set(itemId, fused);
+      if (!contributionsById.has(itemId)) contributionsById.set(itemId, []);
+      contributionsById.get(itemId).push({ score: weight * getRankScore(index), getReason });
     });
   }
-  return [...fusedById.values()];
+  return Array.from(contributionsById, ([itemId, contributions]) => ({
+    itemId,
+    score: sumBy(contributions, (contribution) => contribution.score),
+    getReason: () => findStrongestReason(contributions),
+  }));
 }
