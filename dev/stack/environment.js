@@ -24,6 +24,7 @@ export function configureEnvironment({ defaultPort, host = LOOPBACK_HOST }) {
     METADATA_SERVER_DETECTION: 'none',
     EXPO_NO_TELEMETRY: '1',
     EXPO_OFFLINE: '1',
+    EXPO_UNSTABLE_HEADLESS: '1',
     NO_UPDATE_NOTIFIER: '1',
     // The notice concerns Node 20, and the functions deploy on Node 22.
     AWS_SDK_JS_NODE_VERSION_SUPPORT_WARNING_DISABLED: 'true',
