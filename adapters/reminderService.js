@@ -1,9 +1,10 @@
 // ReminderService (see src/services/reminderService.js) on the device's local notifications.
 import * as Notifications from 'expo-notifications';
-import { Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { i18n } from '@/locales';
 
 const CHANNEL_ID = 'reminders';
+const ANDROID_12_API_LEVEL = 31;
 
 const FOREGROUND_BEHAVIOR = {
   shouldShowBanner: true,
@@ -25,36 +26,59 @@ async function registerAndroidChannel() {
   });
 }
 
+async function schedule(slotId, notifyAt, { title, body, productId }) {
+  await registerAndroidChannel();
+  return Notifications.scheduleNotificationAsync({
+    identifier: slotId,
+    // iOS lists a date trigger as an interval, so the time is also kept in `data`.
+    content: { title, body, sound: true, data: { slotId, notifyAt, productId } },
+    trigger: {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date: notifyAt,
+      channelId: CHANNEL_ID,
+    },
+  });
+}
+
+async function listScheduled() {
+  const requests = await Notifications.getAllScheduledNotificationsAsync();
+  return requests.map(({ identifier, content: { title, body, data } }) => ({
+    id: identifier,
+    slotId: data.slotId,
+    notifyAt: data.notifyAt,
+    content: { title, body, productId: data.productId },
+  }));
+}
+
+function waitForForeground() {
+  return new Promise((resolve) => {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state !== 'active') return;
+      subscription.remove();
+      resolve();
+    });
+  });
+}
+
+async function openExactAlarmSettings() {
+  await Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  await waitForForeground();
+  // An alarm is exact only if it was set while the permission was held.
+  for (const { slotId, notifyAt, content } of await listScheduled()) {
+    if (notifyAt > Date.now()) await schedule(slotId, notifyAt, content);
+  }
+}
+
 export function createReminderService() {
+  const needsExactAlarmPermission =
+    Platform.OS === 'android' && Platform.Version >= ANDROID_12_API_LEVEL;
   Notifications.setNotificationHandler({ handleNotification: async () => FOREGROUND_BEHAVIOR });
 
   return {
-    async schedule(slotId, notifyAt, { title, body, productId }) {
-      await registerAndroidChannel();
-      return Notifications.scheduleNotificationAsync({
-        identifier: slotId,
-        // iOS lists a date trigger as an interval, so the time is also kept in `data`.
-        content: { title, body, sound: true, data: { slotId, notifyAt, productId } },
-        trigger: {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date: notifyAt,
-          channelId: CHANNEL_ID,
-        },
-      });
-    },
-
+    schedule,
+    listScheduled,
+    openExactAlarmSettings: needsExactAlarmPermission ? openExactAlarmSettings : null,
     cancel: (id) => Notifications.cancelScheduledNotificationAsync(id),
-
-    async listScheduled() {
-      const requests = await Notifications.getAllScheduledNotificationsAsync();
-      return requests.map(({ identifier, content: { title, body, data } }) => ({
-        id: identifier,
-        slotId: data.slotId,
-        notifyAt: data.notifyAt,
-        content: { title, body, productId: data.productId },
-      }));
-    },
-
     dismissDelivered: () => Notifications.dismissAllNotificationsAsync(),
 
     getPermission: async () => toPermission(await Notifications.getPermissionsAsync()),

@@ -54,6 +54,7 @@ export function createMemoryReminderService() {
     dismissDelivered: async () => banners.forEach(dismissBanner),
     getPermission,
     requestPermission: getPermission,
+    openExactAlarmSettings: null,
     watchOpened(onOpen) {
       openListeners.add(onOpen);
       return () => openListeners.delete(onOpen);

@@ -10,6 +10,8 @@ import { SECOND_MS } from '@showcart/domain';
  * @property {() => Promise<void>} dismissDelivered
  * @property {() => Promise<Permission>} getPermission
  * @property {() => Promise<Permission>} requestPermission
+ * @property {(() => Promise<void>) | null} openExactAlarmSettings Null where delivery on time needs
+ *   no further permission. Resolves once the shopper is back and everything is rescheduled.
  * @property {(onOpen: (productId: string) => void) => () => void} watchOpened Reports each tap on
  *   a notification, including one that launched the app. Returns an unsubscribe function.
  *

@@ -1,8 +1,9 @@
 // Reminders through the real adapter, with only expo-notifications mocked.
 import { buildReminder, HOUR_MS, MINUTE_MS } from '@showcart/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
+import { AppState, Linking, Platform } from 'react-native';
 import { navigationRef } from '@/navigation/navigationRef';
+import { createReminderService } from '../../adapters/reminderService';
 import { NOW, USER, USER_ID } from './support/documents';
 import {
   listPendingRequests,
@@ -41,6 +42,15 @@ async function pressRemindMe() {
 function waitForNotifyTimes(expectedTimes) {
   const listNotifyTimes = () => listPendingRequests().map(({ trigger }) => trigger.date);
   return waitFor(() => expect(listNotifyTimes()).toEqual(expectedTimes));
+}
+
+function createAndroid14ReminderService() {
+  const osProperty = jest.replaceProperty(Platform, 'OS', 'android');
+  const versionSpy = jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+  const reminderService = createReminderService();
+  osProperty.restore();
+  versionSpy.mockRestore();
+  return reminderService;
 }
 
 function buildHourlySlots(slotCount) {
@@ -88,6 +98,23 @@ test('the notification channel exists on Android only', async () => {
 
   const { channelId } = listPendingRequests()[0].trigger;
   expect(notificationCenter.channelsById.has(channelId)).toBe(Platform.OS === 'android');
+});
+
+test("returning from Android's exact alarm setting schedules the notifications again", async () => {
+  const adapters = { reminderService: createAndroid14ReminderService() };
+  await renderWithReminders({ adapters, route: ['Reminders'] });
+  await waitForNotifyTimes([parseTime('07 20:50')]);
+  const [inexactRequest] = listPendingRequests();
+  const button = await screen.findByLabelText('Open Alarms & reminders');
+
+  fireEvent.press(button);
+  await advanceTime(0);
+  const [, handleAppStateChange] = AppState.addEventListener.mock.lastCall;
+  await act(async () => handleAppStateChange('active'));
+
+  expect(Linking.sendIntent).toHaveBeenCalledWith('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  await waitFor(() => expect(listPendingRequests()[0]).not.toBe(inexactRequest));
+  expect(listPendingRequests()).toEqual([inexactRequest]);
 });
 
 test('a new phone schedules the stored reminders once it is allowed to', async () => {

@@ -14,6 +14,7 @@ import {
   QueryState,
   Screen,
 } from '@/components';
+import { useAdapters } from '@/context/AdaptersContext';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useSession } from '@/context/SessionContext';
 import { useAction } from '@/hooks/useAction';
@@ -30,6 +31,21 @@ import { useSlot } from '@/hooks/useScheduleQueries';
 import { openTab } from '@/navigation/navigationRef';
 import { spacing } from '@/theme';
 import { SlotList } from './SlotList';
+
+function EnabledNotice() {
+  const { t } = useTranslation('schedule');
+  const { openExactAlarmSettings } = useAdapters().reminderService;
+  const settingsAction = useAction(openExactAlarmSettings);
+  const message = t('reminders.enabled', { minutes: REMINDER_LEAD_MINUTES });
+  if (!openExactAlarmSettings) return <Notice message={message} />;
+  // expo-notifications cannot tell whether exact alarms are allowed, so the offer stays.
+  return (
+    <Notice
+      message={`${message} ${t('reminders.exactAlarmHint')}`}
+      action={{ label: t('reminders.openExactAlarmSettings'), onPress: settingsAction.run }}
+    />
+  );
+}
 
 function DeliveryNotice() {
   const { t } = useTranslation('schedule');
@@ -50,9 +66,7 @@ function DeliveryNotice() {
     );
   }
   if (permission === undefined) return null;
-  if (permission === 'granted') {
-    return <Notice message={t('reminders.enabled', { minutes: REMINDER_LEAD_MINUTES })} />;
-  }
+  if (permission === 'granted') return <EnabledNotice />;
   const label = t(permission === 'denied' ? 'reminders.openSettings' : 'reminders.allow');
   return (
     <Notice

@@ -31,7 +31,10 @@ function buildSearchStep(queryText) {
 async function goOffline({ page }) {
   await getVisibleText(page, 'ON AIR').first().waitFor();
   await page.waitForFunction(() =>
-    [...document.images].every((image) => image.complete || !image.checkVisibility()),
+    [...document.images].every((image) => {
+      const { top, left, bottom } = image.getBoundingClientRect();
+      return image.complete || bottom < 0 || top > window.innerHeight || left > window.innerWidth;
+    }),
   );
   await page.context().setOffline(true);
   await getVisibleText(page, 'Offline').waitFor();
