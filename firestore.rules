@@ -86,6 +86,39 @@ service cloud.firestore {
       allow read: if isOwner(resource.data.userId) || isOperator();
     }
 
+    match /similarProducts/{productId} {
+      allow get: if true;
+    }
+
+    match /reviews/{reviewId} {
+      allow read: if true;
+    }
+
+    match /productRatings/{productId} {
+      allow read: if true;
+    }
+
+    match /reviewRecords/{reviewId} {
+      allow read: if isOwner(resource.data.userId) || isOperator();
+    }
+
+    match /inquiries/{inquiryId} {
+      allow read: if isOwner(resource.data.userId) || isOperator();
+    }
+
+    // Anyone signed in may watch their own role, so a revocation closes the back office at once.
+    match /operators/{userId} {
+      allow get: if request.auth != null && request.auth.uid == userId;
+    }
+
+    match /activity/{entryId} {
+      allow read: if isOperator();
+    }
+
+    match /diagnostics/{eventId} {
+      allow read: if isOperator();
+    }
+
     match /users/{userId} {
       function isValidProfile(user) {
         let settings = user.notificationSettings;
@@ -149,8 +182,49 @@ service cloud.firestore {
       match /pointsLedger/{entryId} {
         allow read: if isOwner(userId);
       }
-    }
 
-    // AREA RULES
+      match /recommendations/current {
+        allow get: if isOwner(userId);
+      }
+
+      match /browsingHistory/current {
+        function isValidBrowsingHistory(history) {
+          return hasExactFields(history,
+              ['viewedProductIds', 'viewTimes', 'hiddenProductIds', 'clearedAt'])
+            && isIdList(history.viewedProductIds, 100) && isIdList(history.hiddenProductIds, 200)
+            && history.viewTimes is list
+            && history.viewTimes.size() == history.viewedProductIds.size()
+            && history.viewTimes.join(',').matches('([0-9]{1,13}(,[0-9]{1,13}){0,99})?')
+            && (history.clearedAt == null || history.clearedAt is int);
+        }
+
+        allow get: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isValidBrowsingHistory(request.resource.data);
+      }
+
+      match /inbox/{messageId} {
+        allow read: if isOwner(userId);
+        allow update: if isOwner(userId) && changesOnly(['isRead'])
+          && request.resource.data.isRead is bool;
+      }
+
+      match /reminders/{slotId} {
+        function isValidReminder(reminder) {
+          return hasExactFields(reminder, ['slotId', 'productId', 'startAt', 'notifyAt'])
+            && reminder.slotId == slotId && isId(slotId) && isId(reminder.productId)
+            && reminder.startAt is int && isInteger(reminder.notifyAt, 0, reminder.startAt);
+        }
+
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isValidReminder(request.resource.data);
+      }
+
+      match /wishes/{productId} {
+        allow read, delete: if isOwner(userId);
+        allow create, update: if isOwner(userId) && isId(productId)
+          && hasExactFields(request.resource.data, ['addedAt'])
+          && request.resource.data.addedAt is int;
+      }
+    }
   }
 }

@@ -3,7 +3,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { parseArgs } from 'node:util';
-import { composeRules } from './stack/emulators.js';
 import { configureEnvironment, getAddresses } from './stack/environment.js';
 import { assertPrerequisites } from './stack/prerequisites.js';
 import { runWithShutdown, stopAndExit } from './stack/processes.js';
@@ -24,7 +23,6 @@ runWithShutdown(async () => {
     allowPositionals: true,
   });
   configureEnvironment({ defaultPort: DEFAULT_TEST_PORT });
-  composeRules();
 
   const isReused = await isBackendRunning();
   if (!isReused) await assertPrerequisites();

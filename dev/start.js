@@ -6,7 +6,6 @@ import { jobs } from '../functions/endpoints.js';
 import { seedDemoShop } from './shop/seedDemoShop.js';
 import { TEST_LOGINS, TEST_PIN } from './shop/testLogins.js';
 import { createDevContext } from './stack/devContext.js';
-import { composeRules } from './stack/emulators.js';
 import { configureEnvironment, getAddresses, LOOPBACK_HOST } from './stack/environment.js';
 import { assertPrerequisites, StartupError } from './stack/prerequisites.js';
 import { runWithShutdown, startServerProcess } from './stack/processes.js';
@@ -72,7 +71,6 @@ runWithShutdown(async () => {
   const { lan: isLan } = parseArgs({ options: { lan: { type: 'boolean' } } }).values;
   const host = isLan ? findLanHost() : LOOPBACK_HOST;
   configureEnvironment({ defaultPort: DEFAULT_DEV_PORT, host });
-  composeRules();
   await assertPrerequisites();
 
   console.log('Starting the emulators and the two clients...');

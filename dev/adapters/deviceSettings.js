@@ -2,7 +2,7 @@
 
 const STORAGE_KEY = 'showcart-dev:deviceSettings';
 
-export const DEFAULT_DEVICE_SETTINGS = {
+const DEFAULT_DEVICE_SETTINGS = {
   isContactsRefused: false,
   isPhotosRefused: false,
   isCameraRefused: false,

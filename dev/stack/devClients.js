@@ -7,7 +7,7 @@ export const DEV_GATEWAY_CREDENTIALS = {
   webhookSecret: Buffer.from('dev-gateway-webhook-secret').toString('base64'),
 };
 
-export const DEV_KEYS = {
+const DEV_KEYS = {
   signInCode: 'dev-sign-in-code-key-not-for-production',
   currentPinVersion: '1',
   pin: { 1: 'dev-pin-key-version-1-not-for-production' },

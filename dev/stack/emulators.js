@@ -1,23 +1,9 @@
 // The Auth, Firestore and Functions emulators.
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { PROJECT_ID } from '../addresses.js';
 import { getAddresses, ROOT_DIRECTORY } from './environment.js';
 import { startServerProcess } from './processes.js';
-
-// SCAFFOLD
-export function composeRules() {
-  const read = (...parts) => readFileSync(path.join(ROOT_DIRECTORY, ...parts), 'utf8');
-  const names = readdirSync(path.join(ROOT_DIRECTORY, 'rules')).filter((name) =>
-    name.endsWith('.rules'),
-  );
-  const areaRules = names.map((name) => read('rules', name)).join('\n');
-  mkdirSync(path.join(ROOT_DIRECTORY, '.cache'), { recursive: true });
-  writeFileSync(
-    path.join(ROOT_DIRECTORY, '.cache/firestore.rules'),
-    read('firestore.rules').replace('// AREA RULES', () => areaRules),
-  );
-}
 
 // The Firebase CLI takes ports only from a configuration file in the project root.
 function writeEmulatorConfig() {

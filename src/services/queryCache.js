@@ -8,7 +8,7 @@ const IDLE_LISTENER_TIMEOUT_MS = MINUTE_MS;
 const MAX_RETRY_COUNT = 2;
 
 /** A source outside `users/` marks itself with `isPersonal`. */
-export function isPersonalSource(source) {
+function isPersonalSource(source) {
   return Boolean(source.isPersonal) || (source.document ?? source.collection).startsWith('users/');
 }
 

@@ -1,5 +1,5 @@
 // Compares the composite indexes that the emulator's queries needed with those that we deploy.
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { getAddresses } from '../../dev/stack/environment.js';
 
 const INDEXES_URL = new URL('../../firestore.indexes.json', import.meta.url);
@@ -12,10 +12,6 @@ function describeIndex({ collectionGroup, queryScope, fields }) {
 }
 
 const declaredIndexes = JSON.parse(readFileSync(INDEXES_URL, 'utf8')).indexes.map(describeIndex);
-for (const name of readdirSync('rules').filter((file) => file.endsWith('.json')))
-  declaredIndexes.push(
-    ...JSON.parse(readFileSync(`rules/${name}`, 'utf8')).indexes.map(describeIndex),
-  ); // SCAFFOLD
 
 // Search has only equality filters, which Firestore serves by merging single-field indexes.
 function isSearchIndex({ fields }) {

@@ -6,7 +6,7 @@ import { initializeTestEnvironment } from '@firebase/rules-unit-testing';
 import { buildUser } from '@showcart/domain';
 import { setLogLevel } from 'firebase/firestore';
 
-const RULES_URL = new URL('../../.cache/firestore.rules', import.meta.url);
+const RULES_URL = new URL('../../firestore.rules', import.meta.url);
 
 /** Before each test, the database holds only the users "owner", "other", "deleted", "operator". */
 export async function createRulesEnvironment() {

@@ -1,9 +1,11 @@
 // The server's handlers in this process, on a project of their own in the emulators.
+import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { deleteApp, initializeApp } from 'firebase-admin/app';
 import { callAs } from '../../dev/fixtures/callAs.js';
 import { createDevClients } from '../../dev/stack/devClients.js';
 import { createContext } from '../../functions/core/context.js';
+import { listMissingIndexes } from './indexes.js';
 
 const LOG_LEVELS = ['debug', 'info', 'warn', 'error'];
 
@@ -38,6 +40,7 @@ export function createTestServer(testContext, { now = Date.now(), clients } = {}
   testContext.after(async () => {
     await server.db.terminate();
     await deleteApp(app);
+    assert.deepEqual(await listMissingIndexes(projectId), []);
   });
   return server;
 }

@@ -34,7 +34,7 @@ export function DataTable({ label, columns, rows, minWidth = 720, maxHeight }) {
 }
 
 /** Renders nothing unless `query`, a result of usePagedQuery, has more than one page. */
-export function Pager({ query }) {
+function Pager({ query }) {
   const { t } = useTranslation('shell');
   if (!query.pageIndex && !query.hasNextPage) return null;
   return (

@@ -6,7 +6,7 @@ import { useServices } from './useServices.js';
 
 /** Queries under this key have no listener, so every operator action invalidates them. */
 export const POLLED_QUERY_KEY = 'polled';
-export const POLL_INTERVAL_MS = 15 * SECOND_MS;
+const POLL_INTERVAL_MS = 15 * SECOND_MS;
 
 export function useLiveQuery(source) {
   return useQuery(useServices().buildLiveQueryOptions(source));

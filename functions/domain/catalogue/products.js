@@ -1,7 +1,6 @@
 // Products, their options and the summary that lists embed.
 
 export const PRODUCT_LINES = ['broadcast', 'online'];
-export const PRODUCT_STATUSES = ['onSale', 'soldOut', 'ended'];
 
 /** The id of a `stock` document. "." cannot occur in a product or option id. */
 export function getStockId(productId, optionId) {

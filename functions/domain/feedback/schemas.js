@@ -6,7 +6,7 @@ import { RATINGS } from './reviews.js';
 
 export const MIN_POST_LENGTH = 10;
 export const MAX_POST_LENGTH = 1000;
-export const MAX_ANSWER_LENGTH = 2000;
+const MAX_ANSWER_LENGTH = 2000;
 
 const MAX_MEDIA_URL_LENGTH = 500;
 

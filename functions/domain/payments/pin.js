@@ -2,9 +2,9 @@
 import { MINUTE_MS } from '../common/time.js';
 
 export const PIN_LENGTH = 6;
-export const MAX_PIN_ATTEMPTS = 5;
-export const MAX_CONSECUTIVE_PIN_LOCKS = 3;
-export const PIN_LOCK_DURATION_MS = 30 * MINUTE_MS;
+const MAX_PIN_ATTEMPTS = 5;
+const MAX_CONSECUTIVE_PIN_LOCKS = 3;
+const PIN_LOCK_DURATION_MS = 30 * MINUTE_MS;
 
 export function isRepeatedPin(pin) {
   return new Set(pin).size === 1;

@@ -28,7 +28,7 @@ export function coversProduct(cardDiscount, productId) {
 }
 
 /** `remainder` is the subtotal less the app and coupon discounts. Returns 0 if it does not apply. */
-export function calculateCardDiscount({ cardDiscount, lines, remainder, now }) {
+function calculateCardDiscount({ cardDiscount, lines, remainder, now }) {
   if (!isWithinPeriod(now, cardDiscount.validFrom, cardDiscount.validTo)) return 0;
   const coveredLines = lines.filter((line) => coversProduct(cardDiscount, line.productId));
   const coveredSubtotal = calculateSubtotal(coveredLines);

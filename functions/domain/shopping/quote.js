@@ -26,7 +26,7 @@ function selectCoupon(couponOffers, couponId) {
   return coupons.find((coupon) => coupon.id === couponId) ?? coupons[0] ?? null;
 }
 
-export function findDefaultPaymentMethod(paymentMethods) {
+function findDefaultPaymentMethod(paymentMethods) {
   return paymentMethods.find((method) => method.isDefault) ?? paymentMethods[0] ?? null;
 }
 
