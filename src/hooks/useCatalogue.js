@@ -1,5 +1,5 @@
 // Live catalogue documents.
-import { CATEGORIES_SOURCE, getProductSource, getScheduleDaySource } from '@/services/catalogue';
+import { CATEGORIES_SOURCE, getProductSource } from '@/services/catalogue';
 import { useLiveQueries, useLiveQuery } from './useSourceQuery';
 
 const NO_CATEGORIES = [];
@@ -15,9 +15,4 @@ export function useProduct(productId) {
 /** `productIds` must be distinct. `data` has null for a missing product. */
 export function useProducts(productIds) {
   return useLiveQueries(productIds.map(getProductSource));
-}
-
-/** Shares the schedule's listener. `data` is null for a day with nothing published. */
-export function useScheduleDay(dayKey) {
-  return useLiveQuery(getScheduleDaySource(dayKey));
 }

@@ -2,10 +2,11 @@
 import { buildQuoteLine, quoteOrder } from '@showcart/domain';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useSession } from '@/context/SessionContext';
-import { useProducts, useScheduleDay } from './useCatalogue';
+import { useProducts } from './useCatalogue';
 import { useIsOnline } from './useIsOnline';
 import { usePaymentMethods } from './usePaymentMethods';
 import { useCardDiscounts, useInstalmentOffers, useUnexpiredUserCoupons } from './usePromotions';
+import { useScheduleDay } from './useScheduleQueries';
 import { combineQueries } from './useSourceQuery';
 import { useBoundaryTime } from './useTime';
 

@@ -110,6 +110,7 @@ export const scenes = [
   defineSetupScene('card'),
   defineSetupScene('pin'),
   ...['paid', 'pending', 'failed'].map(defineResultScene),
+  { name: 'result-load-error', user: 'mina', path: 'orders/unknown/result' },
   { name: 'payment-methods', user: 'mina', path: 'payment-methods' },
   {
     name: 'payment-methods-remove',
