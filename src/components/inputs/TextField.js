@@ -38,6 +38,7 @@ export function TextField({ label, hint, errorText, onBlur, ...inputProps }) {
             fontSize: style.fontSize,
             color: colors.text,
             backgroundColor: colors.card,
+            outlineColor: colors.primary,
             borderColor: errorText ? colors.error : idleBorderColor,
           },
         ]}

@@ -29,7 +29,7 @@ function LastUpdateTime() {
   );
 }
 
-export function OfflineBar() {
+export function OfflineBar({ style }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   if (useIsOnline()) return null;
@@ -38,7 +38,7 @@ export function OfflineBar() {
       role="status"
       aria-live="polite"
       isWrapping
-      style={[styles.bar, { backgroundColor: colors.warningTint }]}
+      style={[styles.bar, { backgroundColor: colors.warningTint }, style]}
     >
       <Icon name="cloud-offline" size={16} color="warning" />
       <AppText variant="captionStrong" color="warning">

@@ -23,7 +23,7 @@ export function Screen({ title, actions, header, footer, isScrollable = true, ch
       style={[styles.fill, { backgroundColor: colors.background }]}
     >
       {header === undefined ? <ScreenHeader title={title} actions={actions} /> : header}
-      {header !== null && <OfflineBar />}
+      {header !== null && <OfflineBar style={styles.offlineBar} />}
       {isScrollable ? (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -45,6 +45,7 @@ export function Screen({ title, actions, header, footer, isScrollable = true, ch
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  offlineBar: { marginBottom: spacing.sm },
   content: { flexGrow: 1, gap: spacing.md, paddingHorizontal: spacing.gutter, paddingTop: 2 },
   footer: {
     gap: spacing.sm,
