@@ -1,7 +1,14 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { addDaysToKey, formatClockTime, formatDate, formatLastValidDay, getDayKey, getDayStart } from '@showcart/domain';
-import fc from 'fast-check';
+import {
+  addDaysToKey,
+  formatClockTime,
+  formatDate,
+  formatLastValidDay,
+  getDayKey,
+  getDayStart,
+} from '@showcart/domain';
+import * as fc from 'fast-check';
 
 // A device zone with daylight saving time, which must have no effect.
 process.env.TZ = 'America/Los_Angeles';
@@ -24,7 +31,11 @@ test('adding days crosses a leap day and a year', () => {
 });
 
 test("days and clock times agree with the time zone database's Asia/Seoul", () => {
-  const seoulFormat = new Intl.DateTimeFormat('sv-SE', { timeZone: 'Asia/Seoul', dateStyle: 'short', timeStyle: 'short' });
+  const seoulFormat = new Intl.DateTimeFormat('sv-SE', {
+    timeZone: 'Asia/Seoul',
+    dateStyle: 'short',
+    timeStyle: 'short',
+  });
 
   fc.assert(
     fc.property(timeArbitrary, (time) => {

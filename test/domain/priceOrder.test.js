@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { readFileSync } from 'node:fs';
 import { test } from 'node:test';
 import { priceOrder } from '@showcart/domain';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 const CASES = JSON.parse(readFileSync(new URL('../cases/pricing.json', import.meta.url), 'utf8'));
 const PROPERTY_OPTIONS = { seed: 20_280_108, numRuns: 2000 };
