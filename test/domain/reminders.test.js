@@ -3,7 +3,14 @@ import { test } from 'node:test';
 import { buildReminder, DAY_MS, HOUR_MS, MINUTE_MS, reconcileReminders } from '@showcart/domain';
 
 const START_AT = Date.parse('2028-01-08T21:00+09:00');
-const SLOT = { id: 'evening', productId: 'tent', startAt: START_AT, endAt: START_AT + HOUR_MS, livePrice: null, companions: [] };
+const SLOT = {
+  id: 'evening',
+  productId: 'tent',
+  startAt: START_AT,
+  endAt: START_AT + HOUR_MS,
+  livePrice: null,
+  companions: [],
+};
 const REMINDER = buildReminder(SLOT, 'tent', START_AT - DAY_MS);
 const NO_CHANGES = { movedReminders: [], expiredSlotIds: [] };
 

@@ -1,6 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { doSlotsOverlap, findLivePrice, findNextAiring, findPrecedingGap, getSlotState, listMatchingAirings, listProductSlots, listSlotDayKeys, listWindowDayKeys } from '@showcart/domain';
+import {
+  doSlotsOverlap,
+  findLivePrice,
+  findNextAiring,
+  findPrecedingGap,
+  getSlotState,
+  listMatchingAirings,
+  listProductSlots,
+  listSlotDayKeys,
+  listWindowDayKeys,
+} from '@showcart/domain';
 
 function buildSlot(start, end, overrides) {
   const [startAt, endAt] = [start, end].map((text) => Date.parse(`2028-01-${text}+09:00`));
@@ -48,7 +58,10 @@ test('slots that share a millisecond overlap', () => {
 });
 
 test('a slot from 22:30 to 01:00 is on both days', () => {
-  assert.deepEqual(listSlotDayKeys(buildSlot('08T22:30', '09T01:00')), ['2028-01-08', '2028-01-09']);
+  assert.deepEqual(listSlotDayKeys(buildSlot('08T22:30', '09T01:00')), [
+    '2028-01-08',
+    '2028-01-09',
+  ]);
 });
 
 test('a slot that ends at midnight is on one day', () => {

@@ -48,7 +48,12 @@ test('the offset allows for the latency of the response', async () => {
 });
 
 test('a slow round trip is measured again', async () => {
-  const { clockOffsetMs } = await fetchServerStatus(createDelayedBackend([[40, 4000], [40, 40]]));
+  const { clockOffsetMs } = await fetchServerStatus(
+    createDelayedBackend([
+      [40, 4000],
+      [40, 40],
+    ]),
+  );
 
   expect(clockOffsetMs).toBe(HOUR_MS);
 });

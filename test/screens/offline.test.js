@@ -4,7 +4,15 @@ import { SECOND_MS } from '@showcart/domain';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { USER_ID } from './support/documents';
 import { advanceTime, renderApp } from './support/renderApp';
-import { buildScheduleDocuments, buildSlot, findShow, LIVE_SHOW, NEXT_SHOW, parseTime, skipToTime } from './support/schedule';
+import {
+  buildScheduleDocuments,
+  buildSlot,
+  findShow,
+  LIVE_SHOW,
+  NEXT_SHOW,
+  parseTime,
+  skipToTime,
+} from './support/schedule';
 
 const SCHEDULE_ROUTE = ['Tabs', { screen: 'Schedule' }];
 const PRODUCT_ROUTE = ['Product', { productId: 'lamp' }];
@@ -23,7 +31,11 @@ function setConnected(isConnected) {
 
 /** Uses the app online, closes it, and starts it again with no network. */
 async function restartOffline({ slotsOnServer = [], ...options }) {
-  await renderApp({ documents: buildScheduleDocuments(SLOTS), userId: USER_ID, route: PRODUCT_ROUTE });
+  await renderApp({
+    documents: buildScheduleDocuments(SLOTS),
+    userId: USER_ID,
+    route: PRODUCT_ROUTE,
+  });
   await screen.findByText('Your price');
   await advanceTime(SECOND_MS);
   screen.unmount();
@@ -32,7 +44,11 @@ async function restartOffline({ slotsOnServer = [], ...options }) {
     listener({ isConnected: false });
     return () => {};
   });
-  await renderApp({ documents: buildScheduleDocuments(slotsOnServer), userId: USER_ID, ...options });
+  await renderApp({
+    documents: buildScheduleDocuments(slotsOnServer),
+    userId: USER_ID,
+    ...options,
+  });
 }
 
 beforeEach(() => {
@@ -84,7 +100,10 @@ test('slot states keep changing offline', async () => {
 });
 
 test('when the network returns, the bar goes and changes arrive', async () => {
-  await restartOffline({ route: SCHEDULE_ROUTE, slotsOnServer: [{ ...LIVE_SHOW, livePrice: 35_000 }] });
+  await restartOffline({
+    route: SCHEDULE_ROUTE,
+    slotsOnServer: [{ ...LIVE_SHOW, livePrice: 35_000 }],
+  });
   await screen.findByText('₩39,000');
 
   await setConnected(true);
