@@ -22,7 +22,7 @@ async function applyGroup(transaction, counterRef, group) {
   let groupChanges = null;
   const results = group.map((request, index) => {
     const counter = groupChanges ? { ...storedCounter, ...groupChanges } : storedCounter;
-    const { counterChanges, result } = request.apply(transaction, counter, records[index]);
+    const { counterChanges, result } = request.applyRequest(transaction, counter, records[index]);
     if (counterChanges) groupChanges = { ...groupChanges, ...counterChanges };
     return result;
   });
@@ -56,16 +56,16 @@ async function drainQueue(db, counterRef, queuesByPath) {
 /**
  * Changes the document at `counterRef` and resolves to `result` once that is committed.
  *
- * `apply(transaction, counter, record)` returns `{ counterChanges?, result }` and writes the
+ * `applyRequest(transaction, counter, record)` returns `{ counterChanges?, result }` and writes the
  * document at `recordRef`, which makes the change idempotent. It runs once per attempt and must
  * not throw. A missing counter or record is null. Rejects with BUSY when overloaded.
  */
-export function commitInGroup(db, { counterRef, recordRef, apply }) {
+export function commitInGroup(db, { counterRef, recordRef, applyRequest }) {
   if (!queuesByDatabase.has(db)) queuesByDatabase.set(db, new Map());
   const queuesByPath = queuesByDatabase.get(db);
 
   return new Promise((resolve, reject) => {
-    const request = { recordRef, apply, resolve, reject };
+    const request = { recordRef, applyRequest, resolve, reject };
     const queue = queuesByPath.get(counterRef.path);
     if (!queue) {
       queuesByPath.set(counterRef.path, [request]);

@@ -32,7 +32,7 @@ export async function downloadCoupon({ db, getNow }, { userId }, { couponId }) {
   const { refusalCode } = await commitInGroup(db, {
     counterRef: db.collection('coupons').doc(couponId),
     recordRef: userCouponRef,
-    apply(transaction, coupon, userCoupon) {
+    applyRequest(transaction, coupon, userCoupon) {
       const result = { refusalCode: getRefusalCode(coupon, userCoupon, getNow()) };
       if (result.refusalCode) return { result };
       transaction.create(userCouponRef, {

@@ -10,7 +10,7 @@ import { getStockRef } from './stockItems.js';
 export async function changeStock(context, { productId, optionId }, recordRef, decideChange) {
   const { db, logger } = context;
 
-  function apply(transaction, stock, record) {
+  function applyRequest(transaction, stock, record) {
     const previousAvailable = stock?.available ?? 0;
     const change = decideChange(transaction, previousAvailable, record);
     const available = previousAvailable + change.delta;
@@ -24,7 +24,11 @@ export async function changeStock(context, { productId, optionId }, recordRef, d
   }
 
   const counterRef = getStockRef(db, { productId, optionId });
-  const { areFlagsStale, ...change } = await commitInGroup(db, { counterRef, recordRef, apply });
+  const { areFlagsStale, ...change } = await commitInGroup(db, {
+    counterRef,
+    recordRef,
+    applyRequest,
+  });
   if (areFlagsStale) {
     await completeFlagRefresh(context, productId).catch((error) =>
       logger.warn(`Sold-out flags of product ${productId} are left to the sweep`, error),

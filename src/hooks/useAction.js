@@ -20,7 +20,7 @@ export function useAction(
   const [isPending, setIsPending] = useState(false);
   const [error, setError] = useState(null);
 
-  async function run(...args) {
+  async function runAction(...args) {
     if (isRunningRef.current && !isConcurrent) return;
     isRunningRef.current = true;
     setIsPending(true);
@@ -40,5 +40,5 @@ export function useAction(
     }
   }
 
-  return { run, isPending, error, clearError: () => setError(null) };
+  return { run: runAction, isPending, error, clearError: () => setError(null) };
 }

@@ -82,18 +82,30 @@ for (const [description, content] of Object.entries(EQUIVALENT_CONTENTS)) {
 }
 
 function buildTypedSheet() {
-  const date = (text) => ({ value: new Date(text), type: Date, format: 'yyyy-mm-dd' });
-  const time = (hours) => ({
+  const buildDateCell = (text) => ({ value: new Date(text), type: Date, format: 'yyyy-mm-dd' });
+  const buildTimeCell = (hours) => ({
     value: hours / 24,
     type: Number,
     format: hours < 24 ? 'h:mm' : '[h]:mm:ss',
   });
-  const code = (value) => ({ value, type: Number, format: '00000' });
+  const buildCodeCell = (value) => ({ value, type: Number, format: '00000' });
   return [
     HEADER.split(','),
-    [date('2028-01-08'), time(21), time(22.5), code(412), 39_000],
-    [date('2028-01-08'), time(22.5), time(25), code(977), 129_000],
-    [date('2028-01-09'), time(1), time(2), 'A-305', null],
+    [
+      buildDateCell('2028-01-08'),
+      buildTimeCell(21),
+      buildTimeCell(22.5),
+      buildCodeCell(412),
+      39_000,
+    ],
+    [
+      buildDateCell('2028-01-08'),
+      buildTimeCell(22.5),
+      buildTimeCell(25),
+      buildCodeCell(977),
+      129_000,
+    ],
+    [buildDateCell('2028-01-09'), buildTimeCell(1), buildTimeCell(2), 'A-305', null],
   ];
 }
 

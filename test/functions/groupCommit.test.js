@@ -12,7 +12,7 @@ function incrementCounter(db, index) {
   return commitInGroup(db, {
     counterRef: db.doc('counters/first'),
     recordRef,
-    apply(transaction, counter) {
+    applyRequest(transaction, counter) {
       const count = (counter?.count ?? 0) + 1;
       transaction.create(recordRef, { count });
       return { counterChanges: { count }, result: count };

@@ -5,11 +5,11 @@ import { readFileSync } from 'node:fs';
 jest.mock('expo', () => ({ ...jest.requireActual('expo'), registerRootComponent: jest.fn() }));
 jest.mock('firebase/firestore', () => {
   const builderNames = ['getFirestore', 'doc', 'collection', 'query', 'where', 'orderBy', 'limit'];
-  const neverAnswer = () => new Promise(() => {});
+  const createPendingPromise = () => new Promise(() => {});
   return {
     ...Object.fromEntries(builderNames.map((name) => [name, jest.fn()])),
-    getDocFromServer: neverAnswer,
-    getDocsFromServer: neverAnswer,
+    getDocFromServer: createPendingPromise,
+    getDocsFromServer: createPendingPromise,
     onSnapshot: () => () => {},
   };
 });

@@ -70,7 +70,7 @@ const OPERATIONS = {
 };
 
 export function createApiRouter({ ledger, apiKey, selectFault }) {
-  function authenticate(request, response, next) {
+  function authenticateRequest(request, response, next) {
     if (request.get('Authorization') === `Bearer ${apiKey}`) next();
     else response.status(401).json({ code: 'UNAUTHORIZED' });
   }
@@ -90,7 +90,7 @@ export function createApiRouter({ ledger, apiKey, selectFault }) {
 
   return express
     .Router()
-    .use(authenticate, express.json())
+    .use(authenticateRequest, express.json())
     .post('/billing-keys', createHandler('issueBillingKey'))
     .delete('/billing-keys/:billingKey', createHandler('deleteBillingKey'))
     .post('/payments', createHandler('chargeCard'))

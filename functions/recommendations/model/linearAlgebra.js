@@ -1,6 +1,6 @@
 // Dense vector and matrix operations for the ranker.
 
-export function dotProduct(first, second) {
+export function computeDotProduct(first, second) {
   let total = 0;
   for (let index = 0; index < first.length; index += 1) total += first[index] * second[index];
   return total;

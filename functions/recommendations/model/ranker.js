@@ -1,7 +1,7 @@
 // A linear softmax ranker, fitted by Newton's method.
 // An example is `{ features, targets }`: a column for each feature and a target for each candidate.
 import { sum, sumBy } from 'es-toolkit';
-import { dotProduct, solveLinearSystem } from './linearAlgebra.js';
+import { computeDotProduct, solveLinearSystem } from './linearAlgebra.js';
 
 const MAX_ITERATION_COUNT = 12;
 const MIN_STEP_SIZE = 1 / 64;
@@ -53,15 +53,15 @@ function addDerivatives({ features, targets }, weights, gradient, hessian) {
   // Many columns are all zero, such as the view features of a shopper with no views.
   const nonZeroFeatures = [];
   features.forEach((column, feature) => {
-    if (dotProduct(column, column) === 0) return;
+    if (computeDotProduct(column, column) === 0) return;
     nonZeroFeatures.push(feature);
-    const mean = dotProduct(column, probabilities);
-    gradient[feature] += targetTotal * mean - dotProduct(column, targets);
+    const mean = computeDotProduct(column, probabilities);
+    gradient[feature] += targetTotal * mean - computeDotProduct(column, targets);
     for (let row = 0; row < column.length; row += 1) {
       deviations[row] = probabilities[row] * (column[row] - mean);
     }
     for (const other of nonZeroFeatures) {
-      hessian[feature][other] += targetTotal * dotProduct(deviations, features[other]);
+      hessian[feature][other] += targetTotal * computeDotProduct(deviations, features[other]);
       hessian[other][feature] = hessian[feature][other];
     }
   });

@@ -59,7 +59,7 @@ function buildTabScene(
   name,
   { path = 'products/leather-sofa', tabName, readyText, user, filterNames = [] },
 ) {
-  async function prepare({ page }) {
+  async function openProductTab({ page }) {
     const tab = page.getByRole('tab', { name: tabName });
     await tab.click();
     await getVisibleText(page, readyText).waitFor();
@@ -70,7 +70,7 @@ function buildTabScene(
       element.scrollIntoView();
     });
   }
-  return { name, user, path, prepare };
+  return { name, user, path, prepare: openProductTab };
 }
 
 function buildFormScene(name, prepare) {
@@ -83,8 +83,8 @@ function buildFormScene(name, prepare) {
 }
 
 function buildPostedScene(name, prepare) {
-  const path = async (scene) => getReviewPath((await postMediaReview(scene)).order);
-  return { name, user: createBuyer, path, prepare };
+  const createPath = async (scene) => getReviewPath((await postMediaReview(scene)).order);
+  return { name, user: createBuyer, path: createPath, prepare };
 }
 
 function buildOfficeScene(name, path, prepare) {

@@ -52,10 +52,10 @@ export function createMemoryBackend({ documents, callables }) {
     readSource: async (source) => getData(source),
     countDocuments: async (source) => runQuery(source).length,
     watchSource(source, onData) {
-      const listener = () => onData(getData(source));
-      listeners.add(listener);
-      Promise.resolve().then(listener);
-      return () => listeners.delete(listener);
+      const emitData = () => onData(getData(source));
+      listeners.add(emitData);
+      Promise.resolve().then(emitData);
+      return () => listeners.delete(emitData);
     },
     watchConnection: () => () => {},
     restartConnection: async () => {},
@@ -64,7 +64,7 @@ export function createMemoryBackend({ documents, callables }) {
         if (type === 'delete') dataByPath.delete(path);
         else dataByPath.set(path, type === 'update' ? { ...dataByPath.get(path), ...data } : data);
       }
-      listeners.forEach((listener) => listener());
+      listeners.forEach((emitData) => emitData());
     },
     callFunction: async (name, data) => callables[name](data),
   };

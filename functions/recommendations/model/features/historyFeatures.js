@@ -7,11 +7,11 @@ import { crossWithSales } from './itemFeatures.js';
 const EXPOSURE_SMOOTHING = 0.1;
 
 function defineCategoryFeature(weighting) {
-  function bind({ model, profile }) {
+  function bindFeature({ model, profile }) {
     const shares = getCategoryShares(model.items, profile.sources, weighting);
     return (item) => Math.sqrt(shares.get(model.items[item].categoryId) ?? 0);
   }
-  return { prior: 0.5, evidence: 'category', bind };
+  return { prior: 0.5, evidence: 'category', bindFeature };
 }
 
 /** The distance from the shopper's usual price, on a logarithmic scale. */
@@ -50,6 +50,6 @@ export const HISTORY_FEATURES = [
   defineCategoryFeature('longWeight'),
   defineCategoryFeature('shortWeight'),
   crossWithSales(defineCategoryFeature('longWeight')),
-  { prior: -0.2, bind: bindPriceGap },
-  { prior: 0, bind: bindExposure },
+  { prior: -0.2, bindFeature: bindPriceGap },
+  { prior: 0, bindFeature: bindExposure },
 ];

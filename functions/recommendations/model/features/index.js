@@ -1,5 +1,5 @@
-// The ranker's inputs. A feature is `{ bind, prior, evidence?, isShared? }`:
-// - `bind({ model, profile, signals })` returns a function from an item to the feature's value.
+// The ranker's inputs. A feature is `{ bindFeature, prior, evidence?, isShared? }`:
+// - `bindFeature({ model, profile, signals })` returns a function from an item to the feature's value.
 // - `isShared` marks one that reads only `model`, so it is computed once for all shoppers.
 // - `prior` is its weight in a shop with no sales to learn from.
 // - `evidence` names the reason that it supports.
@@ -19,17 +19,17 @@ export const FEATURES = [
 
 /** Returns `computeFeatures({ profile, signals }, candidates)`: one column for each feature. */
 export function createFeatureComputer(model) {
-  const binders = FEATURES.map(({ bind, isShared }) => {
-    if (!isShared) return bind;
-    const values = Float32Array.from(model.items.keys(), bind({ model }));
+  const binders = FEATURES.map(({ bindFeature, isShared }) => {
+    if (!isShared) return bindFeature;
+    const values = Float32Array.from(model.items.keys(), bindFeature({ model }));
     return () => (item) => values[item];
   });
 
   return function computeFeatures({ profile, signals }, candidates) {
     const rowCount = candidates.length;
     const values = new Float32Array(FEATURES.length * rowCount);
-    return binders.map((bind, feature) => {
-      const getValue = bind({ model, profile, signals });
+    return binders.map((bindFeature, feature) => {
+      const getValue = bindFeature({ model, profile, signals });
       const column = values.subarray(feature * rowCount, (feature + 1) * rowCount);
       for (let row = 0; row < rowCount; row += 1) column[row] = getValue(candidates[row]);
       return column;

@@ -9,21 +9,21 @@ const CROSS_SCALE = 0.25;
 const NOVELTY_HALF_LIFE = 14;
 
 function defineCountFeature(prior, selectCounts) {
-  function bind({ model }) {
+  function bindFeature({ model }) {
     const counts = selectCounts(model.statistics);
     return (item) => Math.log(COUNT_SMOOTHING + counts[item]);
   }
-  return { prior, isShared: true, bind };
+  return { prior, isShared: true, bindFeature };
 }
 
 /** A feature times the item's log buyer count, so that it can weigh differently for best sellers. */
-export function crossWithSales({ bind, evidence, isShared }) {
+export function crossWithSales({ bindFeature, evidence, isShared }) {
   function bindProduct(context) {
-    const getValue = bind(context);
+    const getValue = bindFeature(context);
     const { buyerCounts } = context.model.statistics;
     return (item) => CROSS_SCALE * getValue(item) * Math.log(Math.max(1, buyerCounts[item]));
   }
-  return { prior: 0, evidence, isShared, bind: bindProduct };
+  return { prior: 0, evidence, isShared, bindFeature: bindProduct };
 }
 
 function bindNovelty({ model }) {
@@ -52,6 +52,6 @@ export const ITEM_FEATURES = [
   defineCountFeature(0, ({ newBuyerTrend }) => newBuyerTrend),
   crossWithSales(defineCountFeature(0, ({ buyerCounts }) => buyerCounts)),
   crossWithSales(defineCountFeature(0, ({ purchaseTrends }) => purchaseTrends.at(-1))),
-  { prior: 0, isShared: true, bind: bindNovelty },
-  { prior: 0, isShared: true, bind: bindShopperActivity },
+  { prior: 0, isShared: true, bindFeature: bindNovelty },
+  { prior: 0, isShared: true, bindFeature: bindShopperActivity },
 ];

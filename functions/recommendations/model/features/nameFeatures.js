@@ -45,8 +45,8 @@ function bindWordTrend({ model }) {
 }
 
 export const NAME_FEATURES = [
-  { prior: 0.5, evidence: 'name', bind: bindNameCoverage },
-  { prior: 0.1, bind: bindWordAffinity },
-  crossWithSales({ bind: bindWordAffinity }),
-  { prior: 0, isShared: true, bind: bindWordTrend },
+  { prior: 0.5, evidence: 'name', bindFeature: bindNameCoverage },
+  { prior: 0.1, bindFeature: bindWordAffinity },
+  crossWithSales({ bindFeature: bindWordAffinity }),
+  { prior: 0, isShared: true, bindFeature: bindWordTrend },
 ];

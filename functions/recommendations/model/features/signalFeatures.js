@@ -16,17 +16,17 @@ function bindIsNewSinceLastVisit({ model, profile }) {
 }
 
 function defineSignalFeature(signalName, evidence, prior) {
-  return { evidence, prior, bind: ({ signals }) => bindLogLift(signals[signalName]) };
+  return { evidence, prior, bindFeature: ({ signals }) => bindLogLift(signals[signalName]) };
 }
 
 /** A signal says more about an item that the shopper has not yet had the chance to buy. */
 function defineNewItemFeature(signalName, evidence) {
-  function bind(context) {
+  function bindFeature(context) {
     const getLogLift = bindLogLift(context.signals[signalName]);
     const isNew = bindIsNewSinceLastVisit(context);
     return (item) => (isNew(item) ? getLogLift(item) : 0);
   }
-  return { evidence, prior: 0, bind };
+  return { evidence, prior: 0, bindFeature };
 }
 
 export const SIGNAL_FEATURES = [
@@ -42,5 +42,5 @@ export const SIGNAL_FEATURES = [
   defineNewItemFeature('coPurchaseLong', 'coOccurrence'),
   defineNewItemFeature('basketLong', 'coOccurrence'),
   defineNewItemFeature('nameLong', 'name'),
-  { prior: 0, bind: bindIsNewSinceLastVisit },
+  { prior: 0, bindFeature: bindIsNewSinceLastVisit },
 ];

@@ -6,13 +6,13 @@ const HALF_HOUR_IN_DAYS = 1 / 48;
 
 /** `getValue` receives `{ item, lastAt, count, index }`, where index 0 is the latest item viewed. */
 function defineViewFeature(prior, getValue) {
-  function bind(context) {
+  function bindFeature(context) {
     return (item) => {
       const view = context.profile.viewsByItem.get(item);
       return view ? getValue(view, context) : 0;
     };
   }
-  return { prior, evidence: 'viewed', bind };
+  return { prior, evidence: 'viewed', bindFeature };
 }
 
 export const VIEW_FEATURES = [
