@@ -30,4 +30,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 120_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 120_000,
+  // A worker retains each test file's copy of React Native.
+  workerIdleMemoryLimit: '1GB',
+};
