@@ -4,7 +4,6 @@ import { createProduct } from '../../../dev/fixtures/catalogue.js';
 import { postInquiry, postReview, uploadMedia } from '../../../dev/fixtures/feedback.js';
 import { createPayingShopper, placeOrder } from '../../../dev/fixtures/payments.js';
 import { getButton, getVisibleText, updateDeviceSettings } from '../../e2e/support/app.js';
-import { openBackOffice } from '../../e2e/support/backOffice.js';
 import {
   fillReview,
   getReviewPath,
@@ -87,25 +86,10 @@ function buildPostedScene(name, prepare) {
   return { name, user: createBuyer, path: createPath, prepare };
 }
 
-function buildOfficeScene(name, path, prepare) {
-  return {
-    name: `office-${name}`,
-    client: 'backoffice',
-    user: 'operator',
-    open: ({ page, ...options }) => openBackOffice(page, options),
-    path,
-    prepare,
-  };
-}
-
 const waitForText =
   (text) =>
   ({ page }) =>
     getVisibleText(page, text).first().waitFor();
-
-function openPhotoInquiry({ page }) {
-  return getButton(page.getByRole('row', { name: /bonsai/ }), 'Answer').click();
-}
 
 export const scenes = [
   buildTabScene('reviews', { tabName: 'Reviews', readyText: 'Show more' }),
@@ -121,20 +105,6 @@ export const scenes = [
   }),
   buildTabScene('inquiries', { tabName: 'Inquiries', readyText: 'Answered', user: 'mina' }),
   buildTabScene('inquiries-guest', { tabName: 'Inquiries', readyText: 'Sign in to ask' }),
-  buildOfficeScene('inquiries', 'inquiries', waitForText('Answer')),
-  buildOfficeScene('answered', 'inquiries', ({ page }) => getButton(page, 'Answered').click()),
-  buildOfficeScene('answer', 'inquiries', async ({ page }) => {
-    await openPhotoInquiry({ page });
-    await getButton(page, 'Photo 1').locator('img').waitFor();
-  }),
-  buildOfficeScene('photo', 'inquiries', async ({ page }) => {
-    await openPhotoInquiry({ page });
-    await getButton(page, 'Photo 1').click();
-  }),
-  buildOfficeScene('reviews', 'reviews', waitForText('Hide')),
-  buildOfficeScene('reviews-low', 'reviews', ({ page }) => getButton(page, '1–2 stars').click()),
-  buildOfficeScene('reviews-empty', 'reviews', ({ page }) => getButton(page, 'Hidden').click()),
-  buildOfficeScene('hide', 'reviews', ({ page }) => getButton(page, 'Hide').first().click()),
   buildFormScene('form', waitForText('Library')),
   buildFormScene('form-errors', ({ page }) => getButton(page, 'Post review').click()),
   buildFormScene('form-refused', async ({ page }) => {

@@ -2,35 +2,9 @@
 import { addDaysToKey, getDayKey, MINUTE_MS } from '@showcart/domain';
 import { callAs } from '../../../dev/fixtures/callAs.js';
 import { readQuery } from '../../../functions/core/documents.js';
-import { getButton } from '../../e2e/support/app.js';
-import { chooseOption, getField, openBackOffice, uploadCsv } from '../../e2e/support/backOffice.js';
+import { chooseOption, getField, uploadCsv } from '../../e2e/support/backOffice.js';
+import { createScene, fillField, waitForText } from '../officeScene.js';
 
-/** A step is a function of the scene context, or the name of a button to press. */
-function createScene(name, path, ...steps) {
-  return {
-    name,
-    path,
-    client: 'backoffice',
-    user: 'operator',
-    open: ({ page, ...options }) => openBackOffice(page, options),
-    async prepare(sceneContext) {
-      for (const step of steps) {
-        if (typeof step === 'function') await step(sceneContext);
-        else await getButton(sceneContext.page, step).first().click();
-      }
-      await sceneContext.page.mouse.move(0, 0);
-    },
-  };
-}
-
-const waitForText =
-  (text) =>
-  ({ page }) =>
-    page.getByText(text).first().waitFor({ state: 'attached' });
-const fillField =
-  (label, text) =>
-  ({ page }) =>
-    getField(page, label).fill(text);
 const selectPage = ({ page }) => page.getByLabel('Select this page').check();
 
 function uploadSchedule({ page, server }) {

@@ -1,0 +1,31 @@
+// Builds the back office's scenes from a list of steps.
+import { getButton } from '../e2e/support/app.js';
+import { getField, openBackOffice } from '../e2e/support/backOffice.js';
+
+/** A step is a function of the scene context, or the name of a button to press. */
+export function createScene(name, path, ...steps) {
+  return {
+    name,
+    path,
+    client: 'backoffice',
+    user: 'operator',
+    open: ({ page, ...options }) => openBackOffice(page, options),
+    async prepare(sceneContext) {
+      for (const step of steps) {
+        if (typeof step === 'function') await step(sceneContext);
+        else await getButton(sceneContext.page, step).first().click();
+      }
+      await sceneContext.page.mouse.move(0, 0);
+    },
+  };
+}
+
+export const waitForText =
+  (text) =>
+  ({ page }) =>
+    page.getByText(text).first().waitFor({ state: 'attached' });
+
+export const fillField =
+  (label, text) =>
+  ({ page }) =>
+    getField(page, label).fill(text);
