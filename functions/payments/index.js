@@ -34,7 +34,8 @@ export const callables = {
   verifyPinAndPay: {
     access: 'signedIn',
     schema: payRequestSchema,
-    // Few large instances: each one is another writer of the hot stock document. See docs/rush.md.
+    // Few large instances: each one is another writer of the hot stock document.
+    // See docs/performance.md.
     options: { cpu: 4, memory: '2GiB', concurrency: 250, maxInstances: 5 },
     handle: verifyPinAndPay,
   },

@@ -24,8 +24,8 @@ export const typography = {
   amountLarge: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
 };
 
-/** The app's own text size setting, applied on top of the device's. */
-export const TEXT_SCALES = { normal: 1, large: 1.2, largest: 1.4 };
+/** The app's own text size setting, applied on top of the device's. Devices store these keys. */
+export const TEXT_SCALES = { normal: 1, large: 1.2, largest: 1.4, double: 2 };
 
 /** The limit on the two scales combined. */
 export const MAX_TEXT_SCALE = 2;

@@ -157,7 +157,7 @@ test('the live product is bought at the largest text size on a 320-point screen'
   await createProduct(server, LAMP);
   await airLamp(server, { startOffsetMs: -HOUR_MS, endOffsetMs: HOUR_MS });
   await page.setViewportSize({ width: 320, height: 568 });
-  await setTextSize(page.context(), 'largest');
+  await setTextSize(page.context(), 'double');
   await openApp(page, { server, user: await createPayingShopper(server), path: 'schedule' });
 
   await getButton(page, 'Buy').click();

@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { openApp, setTextSize } from '../e2e/support/app.js';
 import { PHONE_CONTEXT_OPTIONS } from '../e2e/support/browser.js';
 import { collectConsoleErrors, listAxeFindings, listOverflowFindings } from './inspectPage.js';
+import { listTextFindings } from './inspectText.js';
 import { applyVariant } from './variants.js';
 
 const VIEWPORTS = { app: PHONE_CONTEXT_OPTIONS.viewport, backoffice: { width: 1400, height: 860 } };
@@ -24,8 +25,9 @@ async function openScene({ page, server, shop, scene }) {
   await scene.prepare?.({ page, server, shop, user });
 }
 
-async function waitForContent(page) {
+async function waitForContent(page, scene) {
   await page.waitForTimeout(LAYOUT_DELAY_MS);
+  if (scene.isLoading) return;
   await page.waitForFunction(() => {
     function isInViewport(element) {
       const { top, left, bottom, right } = element.getBoundingClientRect();
@@ -52,12 +54,13 @@ export async function captureScene({ browser, server, shop, scene, variants, out
 
   try {
     await openScene({ page, server, shop, scene });
-    await waitForContent(page);
+    await waitForContent(page, scene);
     for (const variant of variants) {
       await applyVariant(page, variant);
-      await waitForContent(page);
+      await waitForContent(page, scene);
       await page.screenshot({ path: join(outputDirectory, `${scene.name}.${variant.name}.png`) });
       const variantFindings = await listOverflowFindings(page);
+      if (scene.client === 'app') variantFindings.push(...(await listTextFindings(page)));
       if (variant.runsAxe) variantFindings.push(...(await listAxeFindings(page)));
       findings.push(...variantFindings.map((finding) => `${variant.name}: ${finding}`));
     }

@@ -1,14 +1,16 @@
-// Screenshots every scene on the demo shop, and fails on any finding of inspectPage.js.
+// Screenshots every scene, and fails on any finding of inspectPage.js or inspectText.js.
 //
 //   npm run gallery -- --out DIR [--only AREA_OR_SCENE_PREFIX,...] [--variants light-en,...]
 //
 // Each file in scenes/ exports `scenes`, an array of:
 //   name      the file name's stem
 //   client    "app" (default) or "backoffice"
+//   shop      a state of shopStates.js: "demo" (default), "empty" or "unreadable"
 //   user      a key of TEST_LOGINS, or `({ server, shop }) => user`; omitted for a guest
 //   path      the deep link, or `({ server, shop, user }) => path`
 //   open      optional `({ page, server, shop, user, path })`, in place of openApp
 //   prepare   optional `({ page, server, shop, user })`: reaches the state, in English
+//   isLoading true for a scene of skeletons, which are otherwise waited out
 //   expectedConsoleError   optional pattern, for a scene that provokes an error
 // A scene is opened once for each text size. Theme, language and width then change in place.
 import { mkdirSync, readdirSync } from 'node:fs';
@@ -16,15 +18,15 @@ import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
 import { groupBy } from 'es-toolkit';
 import { PROJECT_ID } from '../../dev/addresses.js';
-import { seedDemoShop } from '../../dev/shop/seedDemoShop.js';
 import { createDevContext } from '../../dev/stack/devContext.js';
-import { clearEmulators } from '../../dev/stack/emulators.js';
 import { getLaunchOptions } from '../e2e/support/browser.js';
 import { listMissingIndexes } from '../support/indexes.js';
 import { captureScene } from './captureScene.js';
+import { runWithShopState } from './shopStates.js';
 import { VARIANTS } from './variants.js';
 
 const SCENES_URL = new URL('./scenes/', import.meta.url);
+const SCENE_DEFAULTS = { client: 'app', shop: 'demo' };
 
 async function loadScenes(prefixes) {
   const scenes = [];
@@ -33,7 +35,11 @@ async function loadScenes(prefixes) {
     if (!prefixes.some((prefix) => area.startsWith(prefix) || prefix.startsWith(area))) continue;
     const { scenes: areaScenes } = await import(new URL(fileName, SCENES_URL));
     scenes.push(
-      ...areaScenes.map((scene) => ({ client: 'app', ...scene, name: `${area}-${scene.name}` })),
+      ...areaScenes.map((scene) => ({
+        ...SCENE_DEFAULTS,
+        ...scene,
+        name: `${area}-${scene.name}`,
+      })),
     );
   }
   return scenes.filter((scene) => prefixes.some((prefix) => scene.name.startsWith(prefix)));
@@ -50,9 +56,7 @@ const selectedVariants = VARIANTS.filter(({ name }) => options.variants.split(',
 const scenes = await loadScenes(options.only.split(','));
 mkdirSync(options.out, { recursive: true });
 
-await clearEmulators();
 const server = createDevContext();
-const shop = await seedDemoShop(server);
 const browser = await chromium.launch(getLaunchOptions());
 
 let findingCount = 0;
@@ -63,7 +67,7 @@ function reportFindings(subject, findings) {
   );
 }
 
-for (const scene of scenes) {
+async function captureAllVariants(shop, scene) {
   const sceneVariants = selectedVariants.filter(({ clients }) => clients.includes(scene.client));
   const findings = [];
   for (const variants of Object.values(groupBy(sceneVariants, (variant) => variant.textSize))) {
@@ -80,7 +84,13 @@ for (const scene of scenes) {
   }
   reportFindings(scene.name, [...new Set(findings)]);
 }
-reportFindings('composite indexes', await listMissingIndexes(PROJECT_ID));
+
+for (const [stateName, stateScenes] of Object.entries(groupBy(scenes, (scene) => scene.shop))) {
+  await runWithShopState(server, stateName, async (shop) => {
+    for (const scene of stateScenes) await captureAllVariants(shop, scene);
+    reportFindings(`composite indexes (${stateName} shop)`, await listMissingIndexes(PROJECT_ID));
+  });
+}
 
 await browser.close();
 console.log(`${scenes.length} scenes in ${options.out}, ${findingCount} findings`);
