@@ -3,7 +3,7 @@ import { idField, LANGUAGES, payRequestSchema, pinField } from '../domain/index.
 import { removeCard, setDefaultCard } from './manageCards.js';
 import { receiveGatewayWebhook } from './receiveGatewayWebhook.js';
 import { beginCardRegistration, registerCard } from './registerCard.js';
-import { setPin } from './setPin.js';
+import { setPin, verifyCurrentPin } from './setPin.js';
 import { verifyPinAndPay } from './verifyPinAndPay.js';
 
 const MAX_CARD_TOKEN_LENGTH = 1000;
@@ -26,6 +26,11 @@ export const callables = {
   },
   setDefaultCard: { access: 'shopper', schema: cardSchema, handle: setDefaultCard },
   removeCard: { access: 'shopper', schema: cardSchema, handle: removeCard },
+  verifyCurrentPin: {
+    access: 'shopper',
+    schema: object({ currentPin: pinField }),
+    handle: verifyCurrentPin,
+  },
   setPin: {
     access: 'shopper',
     schema: object({ pin: pinField, currentPin: pinField.notRequired() }),

@@ -10,6 +10,11 @@ import { getPinCredentialRef } from './paymentRefs.js';
 import { hashPin } from './pinHash.js';
 import { toPinStatus, verifyPin } from './verifyPin.js';
 
+/** Lets the app refuse a wrong PIN before it asks for a new one. It authorises nothing. */
+export function verifyCurrentPin(context, { userId }, { currentPin }) {
+  return verifyPin(context, userId, currentPin);
+}
+
 function authorizeReplacement(context, caller, currentPin) {
   return currentPin
     ? verifyPin(context, caller.userId, currentPin)

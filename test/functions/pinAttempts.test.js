@@ -150,6 +150,9 @@ test('Pay, PIN change and account deletion share one count', async (testContext)
   await assert.rejects(shop.callAsShopper('requestDeletion', { pin: WRONG_PIN }), {
     details: { attemptsLeft: 2 },
   });
+  await assert.rejects(shop.callAsShopper('verifyCurrentPin', { currentPin: WRONG_PIN }), {
+    details: { attemptsLeft: 1 },
+  });
 });
 
 test('of 50 parallel wrong PINs, only five are checked', async (testContext) => {

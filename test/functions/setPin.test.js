@@ -76,6 +76,27 @@ test('replacing a PIN needs the current PIN or a re-sign-in', async (testContext
   });
 });
 
+test('verifying the current PIN resets the count of wrong attempts', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  await assert.rejects(shop.callAsShopper('verifyCurrentPin', { currentPin: NEW_PIN }), {
+    code: 'PIN_WRONG',
+  });
+
+  await shop.callAsShopper('verifyCurrentPin', { currentPin: TEST_PIN });
+
+  assert.equal((await shop.readUser()).pinStatus.failedAttempts, 0);
+});
+
+test('verifying the current PIN does not authorise a later replacement', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+
+  await shop.callAsShopper('verifyCurrentPin', { currentPin: TEST_PIN });
+
+  await assert.rejects(shop.callAsShopper('setPin', { pin: NEW_PIN }), {
+    code: 'RE_SIGN_IN_REQUIRED',
+  });
+});
+
 test('one re-sign-in replaces the PIN once', async (testContext) => {
   const shop = await createPaymentShop(testContext);
   const caller = { ...shop.shopper, claims: { codeVerifiedAt: shop.server.getNow() } };
