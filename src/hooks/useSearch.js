@@ -5,14 +5,15 @@ import { useEffect, useState } from 'react';
 import { useAdapters } from '@/context/AdaptersContext';
 import { fetchSearchPage } from '@/services/products';
 import { useStoredValue } from './useStoredValue';
+import { useUpdatedProducts } from './useUpdatedProducts';
 
 const DEBOUNCE_MS = 350;
 const MAX_RECENT_SEARCH_COUNT = 10;
 
 /** `queryText` follows `inputText` after a pause in typing, or at once through `submitText`. */
-export function useSearchInput() {
-  const [inputText, setInputText] = useState('');
-  const [queryText, setQueryText] = useState('');
+export function useSearchInput(initialText = '') {
+  const [inputText, setInputText] = useState(initialText);
+  const [queryText, setQueryText] = useState(initialText);
 
   useEffect(() => {
     const timer = setTimeout(() => setQueryText(inputText.trim()), inputText ? DEBOUNCE_MS : 0);
@@ -33,13 +34,14 @@ function flattenProducts({ pages }) {
 
 export function useProductSearch(queryText) {
   const { backend } = useAdapters();
-  return useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: ['personal', 'search', queryText],
     queryFn: ({ pageParam }) => fetchSearchPage(backend, queryText, pageParam),
     initialPageParam: null,
     getNextPageParam: (lastPage) => lastPage.cursor,
     select: flattenProducts,
   });
+  return useUpdatedProducts(query);
 }
 
 export function useRecentSearches() {

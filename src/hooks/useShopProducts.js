@@ -2,9 +2,9 @@ import { findLiveSlot, listSlotOffers, sortByCurrentPrice } from '@showcart/doma
 import { useSchedule } from '@/context/ScheduleContext';
 import { getShopSource, PRODUCT_SORTS } from '@/services/products';
 import { usePagedQuery } from './useSourceQuery';
+import { useUpdatedProducts } from './useUpdatedProducts';
 
-/** The Shop tab's paged products. A null `line` or `categoryId` selects all. */
-export function useShopProducts({ line, categoryId, sort }) {
+function useSortedProducts({ line, categoryId, sort }) {
   const { slots, slotTime, productsById } = useSchedule();
   const query = usePagedQuery(getShopSource({ line, categoryId, sort }));
   const [sortField, direction] = PRODUCT_SORTS[sort];
@@ -25,4 +25,9 @@ export function useShopProducts({ line, categoryId, sort }) {
     now: slotTime,
   });
   return { ...query, data };
+}
+
+/** The Shop tab's paged products. A null `line` or `categoryId` selects all. */
+export function useShopProducts({ line, categoryId, sort }) {
+  return useUpdatedProducts(useSortedProducts({ line, categoryId, sort }));
 }

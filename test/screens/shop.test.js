@@ -1,5 +1,5 @@
-import { buildSearchTokens, PAGE_SIZE } from '@showcart/domain';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { buildSearchTokens, PAGE_SIZE, toProductSummary } from '@showcart/domain';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { MAX_WISH_COUNT } from '@/services/wishes';
 import { NOW, PRODUCT, SHOPPER_DOCUMENTS, USER_ID } from './support/documents';
 import { listLoadedIds, scrollToListEnd } from './support/lists';
@@ -38,6 +38,15 @@ function openShop(documents, params) {
 
 function expectProducts(expectedIds) {
   return waitFor(() => expect(listLoadedIds()).toEqual(expectedIds));
+}
+
+/** Records a change as the server's publishProduct does. */
+function publishProductChange(backend, productId, changes) {
+  const summary = toProductSummary({ ...backend.getDocument(`products/${productId}`), ...changes });
+  const data = { products: { [productId]: { summary, updatedAt: NOW } } };
+  return act(() =>
+    backend.commitWrites([{ type: 'set', path: 'storefront/productUpdates', data }]),
+  );
 }
 
 async function submitSearch(text) {
@@ -92,6 +101,71 @@ test('Shop reads the second page at the end of the first', async () => {
   await scrollToListEnd();
 
   await waitFor(() => expect(listLoadedIds()).toHaveLength(PAGE_SIZE + 1));
+});
+
+test("an open Shop shows an operator's new price", async () => {
+  const backend = await openShop();
+  await screen.findByText('₩45,000');
+
+  await publishProductChange(backend, 'stool', { basePrice: 47_000 });
+
+  expect(await screen.findByText('₩47,000')).toBeOnTheScreen();
+});
+
+test('a product whose sale ends leaves an open Shop', async () => {
+  const backend = await openShop();
+  await expectProducts(['lamp', 'stool', 'aloe']);
+
+  await publishProductChange(backend, 'stool', { status: 'ended' });
+
+  await expectProducts(['lamp', 'aloe']);
+});
+
+test('a search result that sells out says so', async () => {
+  const backend = await openScreen(['Search']);
+  await submitSearch('stool');
+  await expectProducts(['stool']);
+
+  await publishProductChange(backend, 'stool', { status: 'soldOut' });
+
+  expect(await screen.findByText('Sold out')).toBeOnTheScreen();
+});
+
+test('search lists the closest name first', async () => {
+  await openScreen(
+    ['Search'],
+    buildProducts([
+      { id: 'tablet', name: 'Slim tablet' },
+      { id: 'table', name: 'Oak table' },
+    ]),
+  );
+
+  await submitSearch('table');
+
+  await expectProducts(['table', 'tablet']);
+});
+
+test('the second page of a search moves no row of the first', async () => {
+  const tablets = Array(PAGE_SIZE).fill({ name: 'Slim tablet' });
+  await openScreen(['Search'], buildProducts([...tablets, { id: 'table', name: 'Table' }]));
+  await submitSearch('table');
+  await waitFor(() => expect(listLoadedIds()).toHaveLength(PAGE_SIZE));
+  const firstPageIds = listLoadedIds();
+
+  await scrollToListEnd();
+
+  await expectProducts([...firstPageIds, 'table']);
+});
+
+test('search finds a Korean name whose last syllable is half typed', async () => {
+  await openScreen(
+    ['Search'],
+    buildProducts([{ id: 'sofa', name: '소파' }, { name: '소형 의자' }]),
+  );
+
+  fireEvent.changeText(await screen.findByPlaceholderText('Search products'), '솦');
+
+  await expectProducts(['sofa']);
 });
 
 test('search shows results while typing, without ended products', async () => {

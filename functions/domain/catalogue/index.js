@@ -1,2 +1,3 @@
 export * from './products.js';
 export * from './search.js';
+export * from './searchRanking.js';

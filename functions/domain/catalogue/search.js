@@ -2,14 +2,15 @@
 // of a map, and a query requires several of them. Firestore serves equality filters by merging
 // single-field indexes, so a query reads only products that contain every word.
 import { normalizeSearchText } from '../common/text.js';
+import { endsWithHangul, removeComposingPart, removeTrailingJamo, toKeystrokes } from './hangul.js';
 import { listProductNames } from './products.js';
 
 const LATIN_TOKEN_LENGTH = 4;
 const HANGUL_TOKEN_LENGTH = 2;
 const MAX_FILTER_COUNT = 12;
 
-// The consonant of an unfinished syllable, as in "소ㅍ" on the way to "소파".
-const TRAILING_JAMO_PATTERN = /[\u3131-\u314e]\s*$/;
+// A shorter stem would match too much: "lens" is not the plural of "len".
+const ENGLISH_PLURAL_PATTERN = /^([a-z]{3,}[a-rt-z])s$/;
 
 /** The length of the longest token of `text`, and of the shortest part of a compound word. */
 function getTokenLength(text) {
@@ -21,10 +22,9 @@ function listNormalizedNames(product) {
 }
 
 function listQueryWords(queryText) {
-  return queryText
-    .replace(TRAILING_JAMO_PATTERN, '')
+  return removeTrailingJamo(queryText)
     .split(/\s+/)
-    .map(normalizeSearchText)
+    .map((word) => normalizeSearchText(word).replace(ENGLISH_PLURAL_PATTERN, '$1'))
     .filter(Boolean);
 }
 
@@ -82,4 +82,24 @@ export function matchesProductName(product, queryText) {
   const names = listNormalizedNames(product);
   const words = listQueryWords(queryText);
   return words.length > 0 && words.every((word) => containsWord(names, word));
+}
+
+/** The filters for matchesComposingText, or none where `queryText` does not end in Hangul. */
+export function buildComposingTextFilters(queryText) {
+  return endsWithHangul(queryText) ? buildSearchFilters(removeComposingPart(queryText)) : [];
+}
+
+/** Like matchesProductName, where the last syllable is still being typed: "솦" matches "소파". */
+export function matchesComposingText(product, queryText) {
+  const nameKeystrokes = listNormalizedNames(product).map(toKeystrokes);
+  return listQueryWords(queryText)
+    .map(toKeystrokes)
+    .every((wordKeystrokes) => nameKeystrokes.some((name) => name.includes(wordKeystrokes)));
+}
+
+/** The `products` that match `queryText`, or failing any, those that its next keys may match. */
+export function filterByName(products, queryText) {
+  const matches = products.filter((product) => matchesProductName(product, queryText));
+  if (matches.length > 0 || !endsWithHangul(queryText)) return matches;
+  return products.filter((product) => matchesComposingText(product, queryText));
 }
