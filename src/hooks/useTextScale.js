@@ -9,10 +9,11 @@ const MIN_ROW_LAYOUT_WIDTH = 300;
 /** The `style` and `maxFontSizeMultiplier` of a Text or TextInput in typography `variant`. */
 export function useTypography(variant) {
   const { textScale } = useTheme();
-  const { fontFamily, fontSize, lineHeight } = typography[variant];
+  const { fontFamily, fontSize, lineHeight, maxScale = MAX_TEXT_SCALE } = typography[variant];
+  const scale = Math.min(textScale, maxScale);
   return {
-    style: { fontFamily, fontSize: fontSize * textScale, lineHeight: lineHeight * textScale },
-    maxFontSizeMultiplier: MAX_TEXT_SCALE / textScale,
+    style: { fontFamily, fontSize: fontSize * scale, lineHeight: lineHeight * scale },
+    maxFontSizeMultiplier: maxScale / scale,
   };
 }
 

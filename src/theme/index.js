@@ -11,17 +11,18 @@ export const fonts = {
   bold: 'Pretendard-Bold',
 };
 
+/** As on iOS and Android, text that is large already grows less: at most by its `maxScale`. */
 export const typography = {
   badge: { fontFamily: fonts.bold, fontSize: 12, lineHeight: 16 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 22 },
   bodyStrong: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 22 },
-  button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22 },
-  section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24 },
-  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 29 },
-  amount: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 35 },
-  amountLarge: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40 },
+  button: { fontFamily: fonts.bold, fontSize: 16, lineHeight: 22, maxScale: 1.9 },
+  section: { fontFamily: fonts.bold, fontSize: 18, lineHeight: 24, maxScale: 1.7 },
+  title: { fontFamily: fonts.bold, fontSize: 22, lineHeight: 29, maxScale: 1.5 },
+  amount: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 35, maxScale: 1.3 },
+  amountLarge: { fontFamily: fonts.bold, fontSize: 32, lineHeight: 40, maxScale: 1.25 },
 };
 
 /** The app's own text size setting, applied on top of the device's. Devices store these keys. */

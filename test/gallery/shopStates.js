@@ -28,7 +28,11 @@ async function loadRules(rules) {
 }
 
 async function seedEmptyShop(server) {
-  const mina = await createShopper(server, { email: TEST_LOGINS.mina.email });
+  const mina = await createShopper(server, {
+    email: TEST_LOGINS.mina.email,
+    defaultAddressId: null,
+  });
+  await server.db.doc(`users/${mina.id}/addresses/home`).delete();
   const operator = await createOperator(server, { email: TEST_LOGINS.operator.email });
   return { accounts: { mina, operator }, products: [], slots: [] };
 }

@@ -4,6 +4,7 @@ import { useBottomInset } from '@/hooks/useBottomInset';
 import { spacing } from '@/theme';
 import { OfflineBar } from './OfflineBar';
 import { ScreenHeader } from './ScreenHeader';
+import { TapGuard } from './TapGuard';
 
 /**
  * The frame of a screen: header, Offline bar, content and a fixed footer above the keyboard.
@@ -38,7 +39,7 @@ export function Screen({ title, actions, header, footer, isScrollable = true, ch
         <View style={styles.fill}>{children}</View>
       )}
       {header === null && <OfflineBar />}
-      {footer && <View style={[styles.footer, footerStyle]}>{footer}</View>}
+      {footer && <TapGuard style={[styles.footer, footerStyle]}>{footer}</TapGuard>}
     </KeyboardAvoidingView>
   );
 }

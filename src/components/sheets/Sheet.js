@@ -6,6 +6,7 @@ import { useTheme } from '@/context/ThemeContext';
 import { useCloseOnBlur } from '@/hooks/useCloseOnBlur';
 import { radius, sizes, spacing } from '@/theme';
 import { IconButton } from '../buttons/IconButton';
+import { TapGuard } from '../layout/TapGuard';
 import { AppText } from '../text/AppText';
 
 /**
@@ -32,40 +33,43 @@ export function Sheet({ title, isTitleHidden, isBusy, onClose, children }) {
       animationType={isMotionReduced ? 'none' : 'fade'}
       onRequestClose={requestClose}
     >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[
-          styles.backdrop,
-          { backgroundColor: colors.backdrop, paddingTop: top + spacing.sm },
-        ]}
-      >
-        <View style={[styles.sheet, { backgroundColor: colors.card }]}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
-          >
-            {!isTitleHidden && (
-              <AppText role="heading" variant="section" style={styles.title}>
-                {title}
-              </AppText>
-            )}
-            {children}
-            <IconButton
-              icon="close"
-              label={t('close')}
-              background="background"
-              style={styles.close}
-              onPress={requestClose}
-            />
-          </ScrollView>
-        </View>
-        <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={requestClose} />
-      </KeyboardAvoidingView>
+      <TapGuard style={styles.fill}>
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.backdrop,
+            { backgroundColor: colors.backdrop, paddingTop: top + spacing.sm },
+          ]}
+        >
+          <View style={[styles.sheet, { backgroundColor: colors.card }]}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={[styles.content, { paddingBottom: bottom + spacing.lg }]}
+            >
+              {!isTitleHidden && (
+                <AppText role="heading" variant="section" style={styles.title}>
+                  {title}
+                </AppText>
+              )}
+              {children}
+              <IconButton
+                icon="close"
+                label={t('close')}
+                background="background"
+                style={styles.close}
+                onPress={requestClose}
+              />
+            </ScrollView>
+          </View>
+          <Pressable aria-hidden tabIndex={-1} style={styles.dismissArea} onPress={requestClose} />
+        </KeyboardAvoidingView>
+      </TapGuard>
     </Modal>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   // Reversed, so that the sheet comes first in focus order and still sits at the bottom.
   backdrop: { flex: 1, flexDirection: 'column-reverse' },
   dismissArea: { flexGrow: 1 },

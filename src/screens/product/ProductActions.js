@@ -4,7 +4,7 @@ import { encodeLines } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Button, OptionSheet, Row } from '@/components';
+import { Button, OptionSheet, Row, TapGuard } from '@/components';
 import { useCartActions } from '@/hooks/useCart';
 import { spacing } from '@/theme';
 import { useOptionFormatter } from './ProductOptions';
@@ -15,11 +15,17 @@ export function ProductActions({ line, onOptionChange }) {
   const formatOption = useOptionFormatter();
   const { addLines } = useCartActions();
   const [pendingActionName, setPendingActionName] = useState(null);
+  const [additionCount, setAdditionCount] = useState(0);
   const { product } = line;
+
+  function addToCart(lines) {
+    setAdditionCount(additionCount + 1);
+    addLines(lines);
+  }
 
   const actions = {
     gift: (lines) => navigation.navigate('Checkout', { lines: encodeLines(lines), mode: 'gift' }),
-    addToCart: addLines,
+    addToCart,
     buyNow: (lines) => navigation.navigate('Checkout', { lines: encodeLines(lines) }),
   };
 
@@ -36,34 +42,36 @@ export function ProductActions({ line, onOptionChange }) {
   if (product.status !== 'onSale')
     return <Button label={t(`common:productStatus.${product.status}`)} disabled />;
   return (
-    <Row isWrapping>
-      <Button
-        variant="outline"
-        icon="gift-outline"
-        label={t('gift')}
-        style={styles.secondary}
-        onPress={() => startAction('gift')}
-      />
-      <Button
-        variant="tinted"
-        label={t('addToCart')}
-        style={styles.secondary}
-        onPress={() => startAction('addToCart')}
-      />
-      <Button label={t('buyNow')} style={styles.primary} onPress={() => startAction('buyNow')} />
-      {pendingActionName && (
-        <OptionSheet
-          title={t('chooseOption')}
-          options={product.options.map((option) => ({
-            value: option.id,
-            title: formatOption(option),
-            disabled: option.isSoldOut,
-          }))}
-          onChange={continueWithOption}
-          onClose={() => setPendingActionName(null)}
+    <TapGuard resetKey={additionCount}>
+      <Row isWrapping>
+        <Button
+          variant="outline"
+          icon="gift-outline"
+          label={t('gift')}
+          style={styles.secondary}
+          onPress={() => startAction('gift')}
         />
-      )}
-    </Row>
+        <Button
+          variant="tinted"
+          label={t('addToCart')}
+          style={styles.secondary}
+          onPress={() => startAction('addToCart')}
+        />
+        <Button label={t('buyNow')} style={styles.primary} onPress={() => startAction('buyNow')} />
+        {pendingActionName && (
+          <OptionSheet
+            title={t('chooseOption')}
+            options={product.options.map((option) => ({
+              value: option.id,
+              title: formatOption(option),
+              disabled: option.isSoldOut,
+            }))}
+            onChange={continueWithOption}
+            onClose={() => setPendingActionName(null)}
+          />
+        )}
+      </Row>
+    </TapGuard>
   );
 }
 

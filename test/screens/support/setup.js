@@ -34,6 +34,8 @@ jest.mock('expo-linking', () => ({
 jest.mock('expo-crypto', () => ({
   getRandomBytes: (length) => Uint8Array.from(require('node:crypto').randomBytes(length)),
 }));
+// Tests press faster than a double tap. doubleTap.test.js uses the real hook.
+jest.mock('@/hooks/useIsTapGuardActive', () => ({ useIsTapGuardActive: () => false }));
 
 configure({ asyncUtilTimeout: 5000 });
 
