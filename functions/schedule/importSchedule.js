@@ -5,20 +5,29 @@ import { ErrorCode, getDayKey, MAX_IN_FILTER_VALUES, ShopError } from '../domain
 import { addSlots, compareWithSchedule, getCoveringPeriod } from './addSlots.js';
 import { describePeriod } from './slotPeriods.js';
 
+const PREVIEW_FIELDS = ['code', 'name', 'translations.ko.name', 'basePrice', 'status', 'line'];
+
 async function resolveProductCodes(db, fileSlots) {
   const offers = fileSlots.flatMap((slot) => [slot, ...slot.companions]);
   const codes = uniq(offers.map((offer) => offer.productCode));
   const pages = await Promise.all(
     chunk(codes, MAX_IN_FILTER_VALUES).map((pageCodes) =>
-      readQuery(db.collection('products').where('code', 'in', pageCodes).select('code')),
+      readQuery(
+        db
+          .collection('products')
+          .where('code', 'in', pageCodes)
+          .select(...PREVIEW_FIELDS),
+      ),
     ),
   );
-  const idsByCode = new Map(pages.flat().map(({ code, id }) => [code, id]));
+  const products = pages.flat();
+  const idsByCode = new Map(products.map(({ code, id }) => [code, id]));
   const toOffer = ({ productCode, livePrice }) => ({
     productId: idsByCode.get(productCode),
     livePrice,
   });
   return {
+    products,
     unknownCodes: codes.filter((code) => !idsByCode.has(code)),
     slots: fileSlots.map((slot) => ({
       ...slot,
@@ -29,10 +38,10 @@ async function resolveProductCodes(db, fileSlots) {
 }
 
 export async function previewScheduleImport({ db }, caller, input) {
-  const { slots, unknownCodes } = await resolveProductCodes(db, input.slots);
+  const { slots, products } = await resolveProductCodes(db, input.slots);
   const comparisons = await compareWithSchedule(db, slots);
   return {
-    unknownCodes,
+    products,
     slots: comparisons.map(({ isStored, conflictingSlot }) => ({
       isStored,
       conflictingPeriod: conflictingSlot && describePeriod(conflictingSlot),

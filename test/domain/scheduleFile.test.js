@@ -5,18 +5,20 @@ import { test } from 'node:test';
 import { fileURLToPath } from 'node:url';
 import { addDaysToKey, MAX_IMPORT_SLOTS } from '@showcart/domain';
 import { range } from 'es-toolkit';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import writeExcelFile from 'write-excel-file/universal';
+import { zipSync } from 'fflate';
 import { readSchedule } from '../../backoffice/src/files/readSchedule.js';
+import {
+  assertReadsExpectedSlots,
+  EXPECTED_SLOTS,
+  getCasePath,
+  HEADER,
+  listFaults,
+} from '../support/scheduleFiles.js';
 
 const COMMAND_PATH = fileURLToPath(
   new URL('../../backoffice/commands/checkSchedule.js', import.meta.url),
 );
-const getCasePath = (name) => fileURLToPath(new URL(`../cases/schedule/${name}`, import.meta.url));
-
-const EXPECTED_SLOTS = JSON.parse(readFileSync(getCasePath('expected.json'), 'utf8'));
 const CLEAN_TEXT = readFileSync(getCasePath('clean.csv'), 'utf8');
-const HEADER = 'date,start,end,product,live price';
 const KOREAN_TEXT = CLEAN_TEXT.replace(HEADER, '방송일,시작,종료,상품코드,방송가(원)');
 
 function runCommand(caseName) {
@@ -25,22 +27,6 @@ function runCommand(caseName) {
 
 function readLines(...lines) {
   return readSchedule(new Blob([[HEADER, ...lines].join('\n')]));
-}
-
-function listFaults({ rows }) {
-  return rows.filter((row) => row.fault).map((row) => [row.rowNumber, row.fault.code]);
-}
-
-async function assertReadsExpectedSlots(content) {
-  const schedule = await readSchedule(new Blob([content]));
-  const slots = schedule.slots.map(({ startAt, endAt, productCode, livePrice }) => ({
-    startAt: new Date(startAt).toISOString(),
-    endAt: new Date(endAt).toISOString(),
-    productCode,
-    livePrice,
-  }));
-  assert.deepEqual(listFaults(schedule), []);
-  assert.deepEqual(slots, EXPECTED_SLOTS);
 }
 
 for (const caseName of ['clean.csv', 'broadcast-hours.csv', 'korean-excel.csv']) {
@@ -74,70 +60,14 @@ const EQUIVALENT_CONTENTS = {
   'a quoted price after a space': CLEAN_TEXT.replace(',39000', ', "39,000"'),
   'a code protected by a formula': CLEAN_TEXT.replace('00412', '="00412"'),
   'a repeated header': CLEAN_TEXT.replace('2028-01-09', `${HEADER}\n2028-01-09`),
+  'a total and a footnote': `${CLEAN_TEXT}합계,,,,168000\n※ 편성은 바뀔 수 있습니다`,
+  'numbered rows left blank': `No,${CLEAN_TEXT.replaceAll('\n', '\n7,')}`,
 };
 
 for (const [description, content] of Object.entries(EQUIVALENT_CONTENTS)) {
   test(`a schedule with ${description} gives the same slots`, () =>
     assertReadsExpectedSlots(content));
 }
-
-function buildTypedSheet() {
-  const buildDateCell = (text) => ({ value: new Date(text), type: Date, format: 'yyyy-mm-dd' });
-  const buildTimeCell = (hours) => ({
-    value: hours / 24,
-    type: Number,
-    format: hours < 24 ? 'h:mm' : '[h]:mm:ss',
-  });
-  const buildCodeCell = (value) => ({ value, type: Number, format: '00000' });
-  return [
-    HEADER.split(','),
-    [
-      buildDateCell('2028-01-08'),
-      buildTimeCell(21),
-      buildTimeCell(22.5),
-      buildCodeCell(412),
-      39_000,
-    ],
-    [
-      buildDateCell('2028-01-08'),
-      buildTimeCell(22.5),
-      buildTimeCell(25),
-      buildCodeCell(977),
-      129_000,
-    ],
-    [buildDateCell('2028-01-09'), buildTimeCell(1), buildTimeCell(2), 'A-305', null],
-  ];
-}
-
-test('a workbook with date, time and zero-padded number cells gives the same slots', async () => {
-  const sheets = [
-    { sheet: 'Notes', data: [['Draft']] },
-    { sheet: 'Week 2', data: buildTypedSheet() },
-  ];
-
-  await assertReadsExpectedSlots(await writeExcelFile(sheets).toBlob());
-});
-
-test('a formula error in a workbook is a fault, not an empty price', async () => {
-  const workbook = await writeExcelFile(buildTypedSheet()).toBlob();
-  const entries = unzipSync(new Uint8Array(await workbook.arrayBuffer()));
-  const sheetPath = 'xl/worksheets/sheet1.xml';
-  const sheetXml = strFromU8(entries[sheetPath]).replace('><v>39000<', ' t="e"><v>#N/A<');
-
-  const schedule = await readSchedule(
-    new Blob([zipSync({ ...entries, [sheetPath]: strToU8(sheetXml) })]),
-  );
-
-  assert.deepEqual(listFaults(schedule), [[2, 'invalidPrice']]);
-});
-
-test('a workbook with two schedule sheets is refused', async () => {
-  const sheets = ['Week 2', 'Week 3'].map((sheet) => ({ sheet, data: buildTypedSheet() }));
-
-  await assert.rejects(readSchedule(await writeExcelFile(sheets).toBlob()), {
-    code: 'severalTables',
-  });
-});
 
 test('rows with the same period are one show, featuring the first', async () => {
   const { slots } = await readLines('2028-01-08,25:00,26:00,B,5000', '2028-01-09,01:00,02:00,A,');
@@ -152,6 +82,57 @@ test('one unambiguous date settles the order of day and month for the file', asy
   const { slots } = await readLines('1/8/2028,21:00,22:00,A,', '1/14/2028,21:00,22:00,A,');
 
   assert.equal(slots[0].startAt, Date.parse('2028-01-08T21:00+09:00'));
+});
+
+test("a video address on a companion's row belongs to the show", async () => {
+  const videoUrl = 'https://example.com/show.m3u8';
+  const lines = [
+    `${HEADER},video`,
+    '2028-01-08,21:00,22:00,A,,',
+    `2028-01-08,21:00,22:00,B,,${videoUrl}`,
+  ];
+
+  const { slots } = await readSchedule(new Blob([lines.join('\n')]));
+
+  assert.equal(slots[0].videoUrl, videoUrl);
+});
+
+test('shows that run on past midnight under the same date are refused', async () => {
+  const schedule = await readLines(
+    '2028-01-08,22:50,23:50,A,',
+    '2028-01-08,0:00,2:00,B,',
+    '2028-01-08,2:00,3:00,C,',
+  );
+
+  assert.deepEqual(listFaults(schedule), [
+    [3, 'ambiguousDay'],
+    [4, 'ambiguousDay'],
+  ]);
+});
+
+test('an early show that is merely out of order keeps its date', async () => {
+  const { slots } = await readLines('2028-01-08,14:00,15:00,A,', '2028-01-08,01:00,02:00,B,');
+
+  assert.equal(slots[0].startAt, Date.parse('2028-01-08T01:00+09:00'));
+});
+
+test('a missing or mistaken AM or PM is refused', async () => {
+  const schedule = await readLines(
+    '2028-01-08,오후 9:00,10:30,A,',
+    '2028-01-10,오후 11시,오후 12시,A,',
+    '2028-01-12,9:00,10:30 PM,A,',
+  );
+
+  assert.deepEqual(
+    listFaults(schedule),
+    [2, 3, 4].map((rowNumber) => [rowNumber, 'ambiguousPeriod']),
+  );
+});
+
+test('an unquoted price that spills into a named column is refused', async () => {
+  const file = new Blob([`${HEADER},note\n2028-01-08,21:00,22:00,A,129,000`]);
+
+  assert.deepEqual(listFaults(await readSchedule(file)), [[2, 'extraCells']]);
 });
 
 test('every faulty row is named, by its number in the file', async () => {
@@ -185,6 +166,9 @@ for (const [description, content, code] of [
   ['only a header', HEADER, 'noRows'],
   ['no price column', 'date,start,end,product\n2028-01-08,21:00,22:00,A', 'missingColumns'],
   ['two price columns', CLEAN_TEXT.replace(HEADER, `${HEADER},방송가`), 'repeatedColumn'],
+  ['prices in thousands', KOREAN_TEXT.replace('(원)', '(천원)'), 'unsupportedUnit'],
+  ['a unit in its title', `편성표,(단위 : 천원)\n${KOREAN_TEXT}`, 'unsupportedUnit'],
+  ['times in UTC', CLEAN_TEXT.replace('start', 'start (UTC)'), 'unsupportedUnit'],
   ['an unclosed quote', CLEAN_TEXT.replace('39000', '"39000'), 'brokenQuotes'],
   ['the legacy Excel format', Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0), 'unreadableWorkbook'],
   ['a truncated archive', Uint8Array.of(0x50, 0x4b, 0x03, 0x04), 'unreadableWorkbook'],

@@ -13,9 +13,28 @@ function createFile(...lines) {
 
 function checkAgainstOrder(order, ...lines) {
   const orders = order
-    ? [{ id: 'order', orderNumber: ORDER_NUMBER, shipment: null, ...order }]
+    ? [
+        {
+          id: 'order',
+          orderNumber: ORDER_NUMBER,
+          recipient: { address: {} },
+          shipment: null,
+          ...order,
+        },
+      ]
     : [];
   return checkTrackingFile({ readSource: async () => orders }, { file: createFile(...lines) });
+}
+
+/** Resolves to the preview of a second order's row, which follows VALID_LINE. */
+async function checkSecondOrder({ address, trackingNumber }) {
+  const orders = [
+    { id: 'first', orderNumber: ORDER_NUMBER, recipient: { address: { line1: 'Seoul' } } },
+    { id: 'second', orderNumber: '270107-AAAA-BBBB', recipient: { address: { line1: address } } },
+  ].map((order) => ({ ...order, status: 'paid', shipment: null }));
+  const file = createFile(VALID_LINE, `${orders[1].orderNumber},cj,${trackingNumber}`);
+  const { rows } = await checkTrackingFile({ readSource: async () => orders }, { file });
+  return rows[1];
 }
 
 test('order numbers, carriers and tracking numbers are read in any spelling', async () => {
@@ -43,10 +62,12 @@ test('the default carrier applies to a file without a carrier column', async () 
 for (const [line, code] of [
   [`${ORDER_NUMBER},cj,6.80123E+11`, 'roundedNumber'],
   [`${ORDER_NUMBER},cj,pending`, 'invalidTrackingNumber'],
+  [`${ORDER_NUMBER},cj,1234567890 1234567891`, 'invalidTrackingNumber'],
+  [`${ORDER_NUMBER},cj,CJ 012345678901`, 'invalidTrackingNumber'],
   [`${ORDER_NUMBER},Pigeon,012345678901`, 'unknownCarrier'],
   [`${ORDER_NUMBER},,012345678901`, 'missingCarrier'],
   [`${ORDER_NUMBER},cj,999999999999`, 'conflictingShipment'],
-  ['Total,cj,012345678901', 'invalidOrderNumber'],
+  ['270107-K4M9,cj,012345678901', 'invalidOrderNumber'],
 ]) {
   test(`the row "${line}" has the fault ${code}`, async () => {
     const [, row] = await readTrackingNumbers(createFile(VALID_LINE, line));
@@ -65,6 +86,29 @@ test('an order with several lines in the file is shipped once', async () => {
 
   assert.deepEqual(moves, [{ orderId: 'order', orderNumber: ORDER_NUMBER, shipment: SHIPMENT }]);
 });
+
+test('one tracking number for two addresses is refused', async () => {
+  const row = await checkSecondOrder({ address: 'Busan', trackingNumber: SHIPMENT.trackingNumber });
+
+  assert.equal(row.fault.code, 'sharedTrackingNumber');
+});
+
+test('two orders to one address may share a parcel', async () => {
+  const row = await checkSecondOrder({ address: 'Seoul', trackingNumber: SHIPMENT.trackingNumber });
+
+  assert.deepEqual([row.fault, row.warnings], [null, []]);
+});
+
+for (const [trackingNumber, warning] of [
+  ['12345678902', 'shortTrackingNumber'],
+  ['681235000000', 'roundTrackingNumber'],
+]) {
+  test(`the number ${trackingNumber} has the warning ${warning}`, async () => {
+    const row = await checkSecondOrder({ address: 'Busan', trackingNumber });
+
+    assert.deepEqual(row.warnings, [warning]);
+  });
+}
 
 for (const [order, expectedResult] of [
   [null, 'unknownOrder'],

@@ -178,12 +178,13 @@ test('a preview tells new, stored and conflicting slots apart', async (testConte
     ],
   });
 
-  assert.deepEqual(preview, {
-    unknownCodes: ['412'],
-    slots: [
-      { isStored: false, conflictingPeriod: null },
-      { isStored: true, conflictingPeriod: null },
-      { isStored: false, conflictingPeriod: '2028-01-08 21:00–22:00' },
-    ],
-  });
+  assert.deepEqual(
+    preview.products.map((product) => product.code),
+    ['00412'],
+  );
+  assert.deepEqual(preview.slots, [
+    { isStored: false, conflictingPeriod: null },
+    { isStored: true, conflictingPeriod: null },
+    { isStored: false, conflictingPeriod: '2028-01-08 21:00–22:00' },
+  ]);
 });

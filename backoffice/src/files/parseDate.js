@@ -1,6 +1,7 @@
 // Dates as spreadsheets and people write them.
-import { addDaysToKey } from '@showcart/domain';
+import { addDaysToKey, formatDate, getDayStart, LANGUAGES } from '@showcart/domain';
 import { format, isValid, parse } from 'date-fns';
+import { uniq } from 'es-toolkit';
 import { FileFault } from './FileFault.js';
 
 const MIN_DAY_KEY = '2020-01-01';
@@ -9,11 +10,15 @@ const SERIAL_EPOCH_DAY_KEY = '1899-12-30';
 // A two-digit year resolves to within 50 years of this date.
 const REFERENCE_DATE = new Date(2050, 0, 1);
 
-const WEEKDAY_PATTERN = /\(\p{L}+\)|[월화수목금토일]요일|\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*/giu;
+const WEEKDAY_PATTERN =
+  /\( ?([월화수목금토일])(?:요일)? ?\)|([월화수목금토일])요일|\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/i;
 const MIDNIGHT_PATTERN = /[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? AM|오전 12:00(:00)?)$/i;
-const YEAR_LAST_PATTERN = /^(\d{1,2}) (\d{1,2}) \d{4}$/;
 
-const FORMATS_BY_ORDER = { dayFirst: 'd M yyyy', monthFirst: 'M d yyyy' };
+const FORMATS_BY_ORDER = {
+  yearFirst: ['yy M d'],
+  dayFirst: ['d M yyyy', 'd M yy'],
+  monthFirst: ['M d yyyy', 'M d yy'],
+};
 const UNAMBIGUOUS_FORMATS = ['yyyy M d', 'd MMMM yyyy', 'MMMM d yyyy', 'yyyy MMMM d', 'd MMM yy'];
 
 /** Reduces a date to its three parts, separated by single spaces. */
@@ -21,44 +26,52 @@ function simplifyDate(text) {
   return text
     .replace(MIDNIGHT_PATTERN, '')
     .replace(WEEKDAY_PATTERN, '')
+    .replace(/^(?=\d\d ?년)/, '20')
     .replace(/(?<=\d)(st|nd|rd|th)\b/i, '')
     .replace(/[\s.,/년월일\p{Pd}]+/gu, ' ')
     .trim()
     .replace(/^(\d{4})(\d\d)(\d\d)$/, '$1 $2 $3');
 }
 
+/** Returns the distinct day keys, within the accepted range, that `text` has under `formats`. */
+function listReadings(text, formats) {
+  const simplifiedText = simplifyDate(text);
+  const dayKeys = /^\d{5}$/.test(simplifiedText)
+    ? [addDaysToKey(SERIAL_EPOCH_DAY_KEY, Number(simplifiedText))]
+    : formats
+        .map((dateFormat) => parse(simplifiedText, dateFormat, REFERENCE_DATE))
+        .filter(isValid)
+        .map((date) => format(date, 'yyyy-MM-dd'));
+  return uniq(dayKeys).filter((dayKey) => MIN_DAY_KEY <= dayKey && dayKey <= MAX_DAY_KEY);
+}
+
 function getEvidentOrder(text) {
-  const [, first, second] = simplifyDate(text).match(YEAR_LAST_PATTERN) ?? [];
-  if (Number(first) > 12) return 'dayFirst';
-  return Number(second) > 12 ? 'monthFirst' : null;
+  const orders = Object.keys(FORMATS_BY_ORDER).filter(
+    (order) => listReadings(text, FORMATS_BY_ORDER[order]).length > 0,
+  );
+  return orders.length === 1 ? orders[0] : null;
 }
 
-/** Returns "dayFirst" or "monthFirst" if dates such as 31/01/2028 prove one order, else null. */
+/** Returns a key of FORMATS_BY_ORDER if dates such as 31/01/2028 prove one order, else null. */
 export function detectDateOrder(texts) {
-  const orders = new Set(texts.map(getEvidentOrder).filter(Boolean));
-  return orders.size === 1 ? [...orders][0] : null;
+  const orders = uniq(uniq(texts).map(getEvidentOrder).filter(Boolean));
+  return orders.length === 1 ? orders[0] : null;
 }
 
-function listReadings(simplifiedText, dateOrder) {
-  if (/^\d{5}$/.test(simplifiedText)) {
-    return [addDaysToKey(SERIAL_EPOCH_DAY_KEY, Number(simplifiedText))];
-  }
-  const numericFormats = dateOrder
-    ? [FORMATS_BY_ORDER[dateOrder]]
-    : Object.values(FORMATS_BY_ORDER);
-  return [...UNAMBIGUOUS_FORMATS, ...numericFormats]
-    .map((dateFormat) => parse(simplifiedText, dateFormat, REFERENCE_DATE))
-    .filter(isValid)
-    .map((date) => format(date, 'yyyy-MM-dd'));
+// A mismatch usually means a wrong year, or a sheet copied from an earlier week.
+function assertWeekdayMatches(text, dayKey) {
+  const weekday = text.match(WEEKDAY_PATTERN)?.slice(1).find(Boolean).toLowerCase();
+  const isMatch = (language) =>
+    formatDate(getDayStart(dayKey), 'weekday', language).toLowerCase() === weekday;
+  if (weekday && !LANGUAGES.some(isMatch)) throw new FileFault('wrongWeekday', { text });
 }
 
 /** Returns the day key of `text`. Throws a FileFault unless it has exactly one reading. */
 export function parseDate(text, dateOrder = null) {
-  const readings = listReadings(simplifyDate(text), dateOrder);
-  const [dayKey, otherDayKey] = new Set(
-    readings.filter((key) => MIN_DAY_KEY <= key && key <= MAX_DAY_KEY),
-  );
+  const numericFormats = FORMATS_BY_ORDER[dateOrder] ?? Object.values(FORMATS_BY_ORDER).flat();
+  const [dayKey, otherDayKey] = listReadings(text, [...UNAMBIGUOUS_FORMATS, ...numericFormats]);
   if (!dayKey) throw new FileFault('invalidDate', { text });
   if (otherDayKey) throw new FileFault('ambiguousDate', { text, dayKey, otherDayKey });
+  assertWeekdayMatches(text, dayKey);
   return dayKey;
 }

@@ -12,17 +12,22 @@ const DAY_FRACTION_PATTERN = /^([01]\.\d{3,}|0\.(25|5|75))$/;
 // Each captures hours, then optionally minutes and seconds.
 const CLOCK_PATTERNS = [
   /^(\d{1,2}):([0-5]\d)(?::([0-5]\d)(?:\.0+)?)?$/,
-  /^(\d{2})[.h]?([0-5]\d)$/,
+  /^(\d{1,2})([0-5]\d)$/,
+  /^(\d{2})[.h]([0-5]\d)$/,
   /^(\d{1,2})시(?:([0-5]?\d)분?(?:([0-5]?\d)초)?)?$/,
 ];
 const TWELVE_HOUR_PATTERN = /^(\d{1,2})(?:\.([0-5]\d))?$/;
+
+export function isTwelveHourTime(text) {
+  return MORNING_PATTERN.test(text) || AFTERNOON_PATTERN.test(text);
+}
 
 function readTimeOffset(text) {
   if (DAY_FRACTION_PATTERN.test(text)) {
     return Math.round((Number(text) * DAY_MS) / MINUTE_MS) * MINUTE_MS;
   }
   const isAfternoon = AFTERNOON_PATTERN.test(text);
-  const isTwelveHour = isAfternoon || MORNING_PATTERN.test(text);
+  const isTwelveHour = isTwelveHourTime(text);
   const clockText = text
     .replace(isAfternoon ? AFTERNOON_PATTERN : MORNING_PATTERN, '')
     .replace(/\s/g, '')

@@ -1,51 +1,73 @@
 // Reads a schedule file into slots. Rows with the same start and end are one show.
 import {
+  addDaysToKey,
   DAY_MS,
   getDayStart,
+  HOUR_MS,
   MAX_IMPORT_SLOTS,
   MAX_SLOT_COMPANIONS,
-  MAX_SLOT_DURATION_MS,
   productCodeField,
   slotEditSchema,
 } from '@showcart/domain';
-import { groupBy, pick, sortBy } from 'es-toolkit';
+import { groupBy, memoize, pick, sortBy } from 'es-toolkit';
 import { FileFault } from './FileFault.js';
 import { detectDateOrder, parseDate } from './parseDate.js';
+import { parsePeriod } from './parsePeriod.js';
 import { parsePrice } from './parsePrice.js';
-import { parseTimeOffset } from './parseTime.js';
 import { castCell, readTable } from './readTable.js';
+
+const OTHER_TIME_ZONE_PATTERN = /\b(UTC|GMT)\b(?! ?\+ ?0?9)/i;
+const OTHER_PRICE_UNIT_PATTERN = /([([]|단위|unit)[\s:]*(천|만|백만) ?원|\b(thousands?|USD)\b/i;
+// A broadcast day runs until 06:00 of the next calendar day.
+const BROADCAST_DAY_START_MS = 6 * HOUR_MS;
+const MAX_BREAK_MS = HOUR_MS;
 
 export const SCHEDULE_COLUMNS = {
   date: { names: ['Date', '방송일', 'broadcast date', 'air date', '방송일자', '날짜', '일자'] },
-  start: { names: ['Start', '시작', 'start time', '시작시간', '시작시각'] },
+  start: {
+    names: ['Start', '시작', 'start time', '시작시간', '시작시각'],
+    unsupportedUnitPattern: OTHER_TIME_ZONE_PATTERN,
+  },
   end: { names: ['End', '종료', 'end time', '종료시간', '종료시각'] },
   productCode: { names: ['Product', '상품코드', 'product code', 'code', '상품번호'] },
-  livePrice: { names: ['Live price', '방송가', '방송가격', '방송판매가'] },
+  livePrice: {
+    names: ['Live price', '방송가', '방송가격', '방송판매가'],
+    isAmount: true,
+    unsupportedUnitPattern: OTHER_PRICE_UNIT_PATTERN,
+  },
   videoUrl: { names: ['Video', '영상주소', 'video address', 'video url'], isOptional: true },
 };
 
-const DATE_TIME_PATTERN = /^(\d{4}-\d\d-\d\d)[ T](.+)$/;
-
-/** A time cell may carry its own date, which a show of 24 hours or more needs for its end. */
-function parseTimeCell(text, rowDayKey) {
-  const [, dateText, timeText = text] = text.match(DATE_TIME_PATTERN) ?? [];
-  return getDayStart(dateText ? parseDate(dateText) : rowDayKey) + parseTimeOffset(timeText);
-}
-
-function parseRow(cells, dateOrder) {
-  const dayKey = parseDate(cells.date, dateOrder);
-  const startAt = parseTimeCell(cells.start, dayKey);
-  const writtenEndAt = parseTimeCell(cells.end, dayKey);
-  const endAt = writtenEndAt < startAt ? writtenEndAt + DAY_MS : writtenEndAt;
-  if (endAt <= startAt || endAt - startAt > MAX_SLOT_DURATION_MS)
-    throw new FileFault('invalidPeriod');
+function parseRow(cells, dayKey) {
   return {
-    startAt,
-    endAt,
+    dayKey,
+    ...parsePeriod(cells, dayKey),
     productCode: castCell(productCodeField, cells.productCode, 'invalidProductCode'),
     livePrice: parsePrice(cells.livePrice),
     videoUrl: castCell(slotEditSchema.fields.videoUrl, cells.videoUrl, 'invalidVideoUrl'),
   };
+}
+
+/**
+ * Sets `fault` on a row such as 01:00 that follows 23:00-01:00 under the same date. By its date it
+ * airs 22 hours before the row above; by its position, just after it. `rows` is in file order.
+ */
+function markAmbiguousDays(rows) {
+  for (const [dayKey, dayRows] of Object.entries(groupBy(rows, (row) => row.dayKey))) {
+    let previousPeriod = { startAt: 0, endAt: 0 };
+    for (const row of dayRows) {
+      const nextDayPeriod = { startAt: row.startAt + DAY_MS, endAt: row.endAt + DAY_MS };
+      const isAmbiguous =
+        row.startAt < getDayStart(dayKey) + BROADCAST_DAY_START_MS &&
+        row.startAt < previousPeriod.startAt &&
+        nextDayPeriod.startAt <= previousPeriod.endAt + MAX_BREAK_MS;
+      if (isAmbiguous) {
+        const nextDayKey = addDaysToKey(dayKey, 1);
+        row.fault = new FileFault('ambiguousDay', { text: row.cells.start, nextDayKey });
+      }
+      previousPeriod = isAmbiguous ? nextDayPeriod : row;
+    }
+  }
 }
 
 /** Sets `fault` on the rows that are wrong in combination. `shows` is sorted by start. */
@@ -66,9 +88,11 @@ function markConflicts(shows) {
   }
 }
 
-function toSlot([featuredRow, ...companionRows]) {
+function toSlot(showRows) {
+  const [featuredRow, ...companionRows] = showRows;
   return {
-    ...pick(featuredRow, ['startAt', 'endAt', 'productCode', 'livePrice', 'videoUrl']),
+    ...pick(featuredRow, ['startAt', 'endAt', 'productCode', 'livePrice']),
+    videoUrl: showRows.find((row) => row.videoUrl)?.videoUrl ?? null,
     companions: companionRows.map((row) => pick(row, ['productCode', 'livePrice'])),
   };
 }
@@ -89,8 +113,10 @@ function groupValidRows(rows) {
 export async function readSchedule(file) {
   const rows = await readTable(file, SCHEDULE_COLUMNS, (allCells) => {
     const dateOrder = detectDateOrder(allCells.map((cells) => cells.date));
-    return (cells) => parseRow(cells, dateOrder);
+    const parseDateCell = memoize((text) => parseDate(text, dateOrder));
+    return (cells) => parseRow(cells, parseDateCell(cells.date));
   });
+  markAmbiguousDays(rows.filter((row) => !row.fault));
   const shows = groupValidRows(rows);
   if (shows.length > MAX_IMPORT_SLOTS)
     throw new FileFault('tooManyShows', { max: MAX_IMPORT_SLOTS });

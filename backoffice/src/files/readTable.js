@@ -7,6 +7,8 @@ import { readGrids } from './readGrids.js';
 
 const MAX_FILE_BYTES = FILE_LIMITS.maxMegabytes * 1024 * 1024;
 const MAX_HEADER_ROW_INDEX = 50;
+const TOTAL_PATTERN = /^([합총소] *계|(sub|grand )?total)$/i;
+const FOOTNOTE_PATTERN = /^[※*]/;
 
 // "Live price (KRW)" and "live_price" name the same column.
 function normalizeColumnName(text) {
@@ -45,8 +47,23 @@ function selectHeader(grids, columns) {
     throw new FileFault('missingColumns', { names: listMissingNames(closestHeader).join(', ') });
   }
   const repeatedKey = header.keys.find((key, index) => key && header.keys.indexOf(key) !== index);
-  if (repeatedKey) throw new FileFault('repeatedColumn', { name: columns[repeatedKey].names[0] });
+  if (repeatedKey) {
+    const names = header.grid.rows[header.rowIndex].filter(
+      (name, index) => header.keys[index] === repeatedKey,
+    );
+    throw new FileFault('repeatedColumn', { names: names.join(', ') });
+  }
   return header;
+}
+
+/** Refuses a note such as "(천원)" or "(UTC)", in a title row or in its column's own name. */
+function assertSupportedUnits({ grid, rowIndex, keys }, columns) {
+  const titleCells = grid.rows.slice(0, rowIndex).flat();
+  for (const [key, { unsupportedUnitPattern }] of Object.entries(columns)) {
+    const notes = [grid.rows[rowIndex][keys.indexOf(key)], ...titleCells];
+    const text = notes.find((note) => unsupportedUnitPattern?.test(note));
+    if (text) throw new FileFault('unsupportedUnit', { text });
+  }
 }
 
 // People keep leading zeros in a spreadsheet by typing '00412 or ="00412".
@@ -59,33 +76,45 @@ function cleanCell(text) {
 }
 
 // An unquoted 129,000 becomes two cells, and would otherwise be read as 129.
-function hasExtraCells(row, headerCells) {
+function hasExtraCells(row, headerCells, amountIndex) {
   const namedCellCount = headerCells.findLastIndex(Boolean) + 1;
   const hasSplitNumber = row.some(
     (cell, index) =>
       /^\d{3}\D*$/.test(cell) &&
       /^\D?\d{1,3}$/.test(row[index - 1]) &&
-      (index >= namedCellCount || row.length > headerCells.length),
+      (index - 1 === amountIndex || index >= namedCellCount || row.length > headerCells.length),
   );
   return hasSplitNumber || row.slice(headerCells.length).some(Boolean);
 }
 
+function isTotalOrFootnote(row) {
+  const [firstCell, ...otherCells] = row.filter(Boolean);
+  return (
+    TOTAL_PATTERN.test(firstCell) || (FOOTNOTE_PATTERN.test(firstCell) && otherCells.length === 0)
+  );
+}
+
 /**
- * Reads the table in `file`, a Blob. `columns` maps a key to `{ names, isOptional? }`, where
- * `names` starts with the English and the Korean name. `createRowParser(allCells)` returns
- * `parseRow(cells)`. Resolves to `{ rowNumber, cells, fault, ...parseRow(cells) }` for each row
- * that has content. Rejects with a FileFault if there is no usable table.
+ * Reads the table in `file`, a Blob. `columns` maps a key to `{ names, isOptional?, isAmount?,
+ * unsupportedUnitPattern? }`, where `names` starts with the English and the Korean name.
+ * `createRowParser(allCells)` returns `parseRow(cells)`. Resolves to `{ rowNumber, cells, fault,
+ * ...parseRow(cells) }` for each data row. Rejects with a FileFault if there is no usable table.
  */
 export async function readTable(file, columns, createRowParser) {
   if (file.size > MAX_FILE_BYTES) throw new FileFault('fileTooLarge', FILE_LIMITS);
-  const { grid, rowIndex, keys } = selectHeader(await readGrids(file), columns);
+  const header = selectHeader(await readGrids(file), columns);
+  assertSupportedUnits(header, columns);
+  const { grid, rowIndex, keys } = header;
   if (grid.errors.length > 0) throw new FileFault('brokenQuotes', { row: grid.errors[0].row + 1 });
 
   const headerCells = grid.rows[rowIndex].map(cleanCell);
+  // False for an empty row, a repeated header, and a row that fills only unknown columns.
+  const hasData = (row) =>
+    row.some((cell, index) => keys[index] && cell && cell !== headerCells[index]);
   const records = grid.rows
     .map((row, index) => ({ rowNumber: index + 1, row: row.map(cleanCell) }))
     .slice(rowIndex + 1)
-    .filter(({ row }) => row.some(Boolean) && row.join() !== headerCells.join());
+    .filter(({ row }) => hasData(row) && !isTotalOrFootnote(row));
   if (records.length === 0) throw new FileFault('noRows');
   if (records.length > FILE_LIMITS.maxRows) throw new FileFault('fileTooLarge', FILE_LIMITS);
 
@@ -93,11 +122,12 @@ export async function readTable(file, columns, createRowParser) {
     mapValues(columns, (column, key) => row[keys.indexOf(key)] ?? ''),
   );
   const parseRow = createRowParser(allCells);
+  const amountIndex = keys.findIndex((key) => columns[key]?.isAmount);
   return records.map(({ rowNumber, row }, index) => ({
     rowNumber,
     cells: allCells[index],
     ...catchFault(() => {
-      if (hasExtraCells(row, headerCells)) throw new FileFault('extraCells');
+      if (hasExtraCells(row, headerCells, amountIndex)) throw new FileFault('extraCells');
       return parseRow(allCells[index]);
     }),
   }));

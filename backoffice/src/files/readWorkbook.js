@@ -1,12 +1,14 @@
 // Reads the sheets of an .xlsx file as text.
 import { HOUR_MS, SECOND_MS } from '@showcart/domain';
-import { mapValues } from 'es-toolkit';
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import readExcelFile from 'read-excel-file/universal';
 import { FileFault } from './FileFault.js';
 import { FILE_LIMITS } from './limits.js';
+import { listMergedRanges, listSheetPaths, rewriteSheet } from './workbookXml.js';
 
 const MAX_UNZIPPED_BYTES = 30 * 1024 * 1024;
+// Excel stores =49000*1.1 as 53900.00000000001, and shows this many digits of it.
+const EXCEL_PRECISION = 15;
 
 // A time-only cell is a date at the start of the workbook's calendar: 1904 on old Macs, else 1900.
 const WORKBOOK_EPOCHS = [Date.UTC(1904, 0, 1), Date.UTC(1899, 11, 30)];
@@ -22,45 +24,8 @@ function unzipWorkbook(bytes) {
   return unzipSync(bytes, { filter: checkSize });
 }
 
-function getAttribute(tag, name) {
-  return tag.match(new RegExp(`\\s${name}="([^"]*)"`))?.[1];
-}
-
-/** Returns the digit count of each cell style whose number format is all zeros, by style index. */
-function listPaddingWidths(stylesXml) {
-  const formatTags = stylesXml.match(/<numFmt\s[^>]*formatCode="00+"[^>]*>/g) ?? [];
-  const widthsByFormatId = new Map(
-    formatTags.map((tag) => [
-      getAttribute(tag, 'numFmtId'),
-      getAttribute(tag, 'formatCode').length,
-    ]),
-  );
-  const styleTags = stylesXml.split(/<\/?cellXfs/)[1]?.match(/<xf\b[^>]*>/g) ?? [];
-  return styleTags.map((tag) => widthsByFormatId.get(getAttribute(tag, 'numFmtId')));
-}
-
-/**
- * read-excel-file reads an error such as #N/A as an empty cell, and 412 under the format "00000" as
- * 412. Both kinds of cell are rewritten as the text that the author saw.
- */
-function rewriteAsDisplayed(entries) {
-  const widths = listPaddingWidths(strFromU8(entries['xl/styles.xml'] ?? new Uint8Array()));
-  function padCell(cellXml, tag, digits) {
-    const width = widths[getAttribute(tag, 's')];
-    if (!width || (getAttribute(tag, 't') ?? 'n') !== 'n') return cellXml;
-    return `<c r="${getAttribute(tag, 'r')}" t="str"><v>${digits.padStart(width, '0')}</v>`;
-  }
-  function rewriteSheet(sheetXml) {
-    return sheetXml
-      .replace(/(<c\s[^>]*)\bt="e"/g, '$1t="str"')
-      .replace(/(<c\s[^>]*>)<v>(\d+)(?:\.0)?<\/v>/g, padCell);
-  }
-  return mapValues(entries, (content, path) =>
-    /^xl\/worksheets\/.*\.xml$/.test(path) ? strToU8(rewriteSheet(strFromU8(content))) : content,
-  );
-}
-
 function formatCell(value) {
+  if (typeof value === 'number') return String(Number(value.toPrecision(EXCEL_PRECISION)));
   if (!(value instanceof Date)) return String(value ?? '');
   const time = Math.round(value.getTime() / SECOND_MS) * SECOND_MS;
   const text = new Date(time).toISOString().slice(0, 19).replace('T', ' ');
@@ -69,12 +34,26 @@ function formatCell(value) {
   return `${Math.floor((time - epoch) / HOUR_MS)}:${text.slice(-5)}`;
 }
 
+/** A merged range stores its value in its first row only, but the author meant it for every row. */
+function toTextRows(data, mergedRanges) {
+  const rows = data.map((row) => row.map(formatCell));
+  for (const { columnIndex, firstRowIndex, lastRowIndex } of mergedRanges) {
+    const [firstRow, ...coveredRows] = rows.slice(firstRowIndex, lastRowIndex + 1);
+    for (const row of coveredRows) row[columnIndex] = firstRow[columnIndex] ?? '';
+  }
+  return rows;
+}
+
 /** Resolves to the rows of each sheet. */
 export async function readWorkbook(bytes) {
   try {
-    const paddedBytes = zipSync(rewriteAsDisplayed(unzipWorkbook(bytes)), { level: 0 });
-    const sheets = await readExcelFile(paddedBytes.buffer);
-    return sheets.map(({ data }) => data.map((row) => row.map(formatCell)));
+    const entries = unzipWorkbook(bytes);
+    const paths = listSheetPaths(entries);
+    for (const path of paths) entries[path] = rewriteSheet(entries, path);
+    const sheets = await readExcelFile(zipSync(entries, { level: 0 }).buffer);
+    return sheets.map(({ data }, index) =>
+      toTextRows(data, listMergedRanges(entries, paths[index])),
+    );
   } catch (error) {
     throw error instanceof FileFault ? error : new FileFault('unreadableWorkbook');
   }

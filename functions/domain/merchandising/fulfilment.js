@@ -19,7 +19,7 @@ export function canMoveOrder(fromStatus, toStatus) {
 export function normalizeOrderNumber(text) {
   const compactText = text
     .normalize('NFKC')
-    .replace(/[\s#-]/g, '')
+    .replace(/[\s#\u2010-\u2015-]/g, '')
     .toUpperCase();
   return (
     compactText
@@ -29,10 +29,17 @@ export function normalizeOrderNumber(text) {
   );
 }
 
+// The space between two whole numbers stays, so that they are refused and not joined into one.
+function normalizeTrackingNumber(text) {
+  const spacedText = text.normalize('NFKC').replace(/-/g, '').toUpperCase();
+  return /\d{9}\s+\d{9}/.test(spacedText) ? spacedText : spacedText.replace(/\s/g, '');
+}
+
+/** Digits, or an international postal number such as EE123456789KR. */
 export const trackingNumberField = string()
-  .transform((text) => text?.normalize?.('NFKC').replace(/[\s-]/g, '').toUpperCase() ?? text)
+  .transform((text) => (typeof text === 'string' ? normalizeTrackingNumber(text) : text))
   .required('validation:required')
-  .matches(/^[A-Z]{0,4}\d{6,20}[A-Z]{0,4}$/, 'orders:validation.trackingNumber');
+  .matches(/^(\d{6,20}|[A-Z]{2}\d{9}[A-Z]{2})$/, 'orders:validation.trackingNumber');
 
 export const orderShipmentSchema = object({
   carrier: createChoiceField(CARRIER_IDS),
