@@ -1,6 +1,8 @@
 // Builds the back office's scenes from a list of steps.
+import { callAs } from '../../dev/fixtures/callAs.js';
+import { readQuery } from '../../functions/core/documents.js';
 import { getButton } from '../e2e/support/app.js';
-import { getField, openBackOffice } from '../e2e/support/backOffice.js';
+import { chooseOption, getField, openBackOffice } from '../e2e/support/backOffice.js';
 
 /** A step is a function of the scene context, or the name of a button to press. */
 export function createScene(name, path, ...steps) {
@@ -29,3 +31,18 @@ export const fillField =
   (label, text) =>
   ({ page }) =>
     getField(page, label).fill(text);
+
+export const selectOption =
+  (label, optionName) =>
+  ({ page }) =>
+    chooseOption(page, label, optionName);
+
+export const goOffline = ({ page }) => page.context().setOffline(true);
+
+export function readOrders(server, status) {
+  return readQuery(server.db.collection('orders').where('status', '==', status));
+}
+
+export function runOperatorAction({ server, user }, action, input) {
+  return callAs(server, user, 'runOperatorAction', { action, input });
+}

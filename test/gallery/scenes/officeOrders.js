@@ -1,0 +1,73 @@
+// The back office's orders, with their panels and dialogs.
+import { uploadCsv } from '../../e2e/support/backOffice.js';
+import {
+  createScene,
+  fillField,
+  readOrders,
+  runOperatorAction,
+  waitForText,
+} from '../officeScene.js';
+
+const ORDER_NUMBER = /^\d{6}-/;
+
+const selectPage = ({ page }) => page.getByLabel('Select this page').check();
+
+async function uploadTrackingNumbers({ page, server }) {
+  const orders = await readOrders(server, 'paid');
+  const rows = orders.map((order, index) => `${order.orderNumber},한진,0${41234567800 + index}`);
+  await uploadCsv(page, 'hanjin.csv', ['order number,carrier,tracking number', ...rows]);
+}
+
+const uploadOtherFile = ({ page }) => uploadCsv(page, 'stock.csv', ['code,count', '00101,12']);
+
+async function cancelPaidOrder(scene) {
+  const [order] = await readOrders(scene.server, 'paid');
+  await runOperatorAction(scene, 'cancelOrder', { orderId: order.id });
+}
+
+export const scenes = [
+  createScene('queue', 'orders', selectPage),
+  createScene(
+    'no-match',
+    'orders',
+    fillField(/^Order number/, 'Kim'),
+    waitForText('No order matches'),
+  ),
+  createScene('paid', 'orders?filter=paid', ORDER_NUMBER),
+  createScene('shipped', 'orders?filter=shipped', ORDER_NUMBER),
+  createScene('correction', 'orders?filter=shipped', ORDER_NUMBER, 'Correct tracking'),
+  createScene('deliver', 'orders?filter=shipped', selectPage, 'Mark delivered'),
+  createScene('cancel', 'orders', ORDER_NUMBER, 'Cancel order'),
+  createScene(
+    'ship-errors',
+    'orders',
+    selectPage,
+    'Ship',
+    /^Ship \d/,
+    waitForText('Please fill this in'),
+  ),
+  createScene(
+    'import',
+    'orders',
+    'Import tracking numbers',
+    uploadTrackingNumbers,
+    waitForText('Ready to ship'),
+  ),
+  createScene(
+    'import-refused',
+    'orders',
+    'Import tracking numbers',
+    uploadOtherFile,
+    waitForText('missing these columns'),
+  ),
+  createScene(
+    'prepare-refused',
+    'orders?filter=paid',
+    selectPage,
+    'Start preparing',
+    cancelPaidOrder,
+    /^Prepare \d/,
+    waitForText('already been cancelled'),
+  ),
+  createScene('all', 'orders?filter=all', waitForText(ORDER_NUMBER)),
+];
