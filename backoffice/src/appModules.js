@@ -1,6 +1,7 @@
 // The phone app's platform-free modules. They must not import React Native or use the "@/" alias.
 export { useForm } from '../../src/hooks/useForm.js';
 export { useFormat } from '../../src/hooks/useFormat.js';
+export { useIsOnline } from '../../src/hooks/useIsOnline.js';
 export { createBackend } from '../../src/services/backend.js';
 export {
   CATEGORIES_SOURCE,

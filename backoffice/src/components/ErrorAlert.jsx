@@ -2,12 +2,15 @@ import { Alert } from '@mantine/core';
 import { IoAlertCircleOutline } from 'react-icons/io5';
 import { useErrorFormatter } from '../hooks/useErrorFormatter.js';
 
-export function ErrorAlert({ error }) {
-  const formatError = useErrorFormatter();
-  if (!error) return null;
+export function Notice({ tone = 'error', children }) {
   return (
-    <Alert color="error" icon={<IoAlertCircleOutline size={20} />}>
-      {formatError(error)}
+    <Alert color={tone} icon={<IoAlertCircleOutline size={20} />}>
+      {children}
     </Alert>
   );
+}
+
+export function ErrorAlert({ error }) {
+  const formatError = useErrorFormatter();
+  return error ? <Notice>{formatError(error)}</Notice> : null;
 }

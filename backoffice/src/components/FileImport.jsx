@@ -1,14 +1,15 @@
 // The parts of an import dialog: the file picker, and the preview with each row's fault.
-import { Alert, Badge, Button, FileButton, Group, Text, ThemeIcon } from '@mantine/core';
+import { Badge, Button, FileButton, Group, Text, ThemeIcon } from '@mantine/core';
 import { partition } from 'es-toolkit';
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoAlertCircleOutline, IoDocumentTextOutline } from 'react-icons/io5';
+import { IoDocumentTextOutline } from 'react-icons/io5';
 import { formatFault } from '../files/FileFault.js';
 import { FILE_LIMITS } from '../files/limits.js';
-import { ErrorAlert } from './ErrorAlert.jsx';
+import { ErrorAlert, Notice } from './ErrorAlert.jsx';
 import { DataTable } from './PagedTable.jsx';
 import { TaskProgress } from './TaskProgress.jsx';
+import { WarningList } from './WarningList.jsx';
 
 const PREVIEW_PAGE_SIZE = 100;
 
@@ -55,28 +56,22 @@ export function FilePicker({ file, isDisabled, onSelect }) {
   );
 }
 
-function FaultAlert({ children }) {
-  return (
-    <Alert color="error" icon={<IoAlertCircleOutline size={20} />}>
-      {children}
-    </Alert>
-  );
-}
-
-function RowResult({ row: { fault, outcome, isSkipped } }) {
+function RowResult({ row: { fault, warnings, outcome, isSkipped } }) {
   const { t } = useTranslation('files');
-  if (!fault)
-    return <Badge color={isSkipped ? 'neutral' : 'success'}>{t(`outcomes.${outcome}`)}</Badge>;
-  return (
-    <Text size="sm" c="error">
-      {formatFault(t, fault)}
-    </Text>
-  );
+  if (fault) {
+    return (
+      <Text size="sm" c="error">
+        {formatFault(t, fault)}
+      </Text>
+    );
+  }
+  if (warnings?.length > 0) return <WarningList warnings={warnings} />;
+  return <Badge color={isSkipped ? 'neutral' : 'success'}>{t(`outcomes.${outcome}`)}</Badge>;
 }
 
 /**
  * `preview` is the result of useFilePreview. A row without a fault has an `outcome` (a key under
- * `files:outcomes`) and `isSkipped`.
+ * `files:outcomes`), and may have `isSkipped` and `warnings`.
  */
 export function FilePreview({ preview, columns }) {
   const { t } = useTranslation('files');
@@ -84,23 +79,25 @@ export function FilePreview({ preview, columns }) {
   if (preview.isPending) return <TaskProgress label={t('checking')} />;
   if (!preview.result) return <ErrorAlert error={preview.error} />;
   const { rows, fileFault } = preview.result;
-  if (fileFault) return <FaultAlert>{formatFault(t, fileFault)}</FaultAlert>;
+  if (fileFault) return <Notice>{formatFault(t, fileFault)}</Notice>;
 
   const [faultyRows, validRows] = partition(rows, (row) => row.fault);
-  const shownRows = [...faultyRows, ...validRows].slice(0, shownCount);
+  const [unusualRows, usualRows] = partition(validRows, (row) => row.warnings?.length > 0);
+  const shownRows = [...faultyRows, ...unusualRows, ...usualRows].slice(0, shownCount);
   return (
     <>
-      {faultyRows.length > 0 && (
-        <FaultAlert>{t('faultCount', { count: faultyRows.length })}</FaultAlert>
+      {faultyRows.length > 0 && <Notice>{t('faultCount', { count: faultyRows.length })}</Notice>}
+      {faultyRows.length === 0 && unusualRows.length > 0 && (
+        <Notice tone="warning">{t('warningCount', { count: unusualRows.length })}</Notice>
       )}
       <DataTable
         label={t('preview')}
         maxHeight="38dvh"
         rows={shownRows.map((row) => ({ ...row, id: row.rowNumber }))}
         columns={[
-          { header: t('row'), width: 56, renderCell: (row) => row.rowNumber },
+          { header: t('row'), width: 48, renderCell: (row) => row.rowNumber },
           ...columns,
-          { header: t('result'), width: '38%', renderCell: (row) => <RowResult row={row} /> },
+          { header: t('result'), width: '34%', renderCell: (row) => <RowResult row={row} /> },
         ]}
       />
       {rows.length > shownCount && (

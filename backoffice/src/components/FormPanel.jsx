@@ -15,6 +15,7 @@ export function FormPanel({
   form,
   action,
   submitLabel,
+  isSubmitDisabled,
   secondaryAction,
   onClose,
   children,
@@ -57,7 +58,7 @@ export function FormPanel({
         <Button variant="default" ml="auto" onClick={requestClose}>
           {t('cancel')}
         </Button>
-        <Button type="submit" form={formId} loading={action.isPending}>
+        <Button type="submit" form={formId} disabled={isSubmitDisabled} loading={action.isPending}>
           {submitLabel ?? t('save')}
         </Button>
       </Group>

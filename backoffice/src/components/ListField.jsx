@@ -1,6 +1,6 @@
 import { ActionIcon, Button, Group, Input, Stack, Text, Title } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-import { IoAdd, IoTrashOutline } from 'react-icons/io5';
+import { IoAdd, IoArrowUp, IoTrashOutline } from 'react-icons/io5';
 import { useFormat } from '../appModules.js';
 
 /** The error of list `name` as a whole. The errors of its items show at their own fields. */
@@ -15,7 +15,7 @@ export function ListError({ form, name }) {
   );
 }
 
-/** Edits list `name`, whose items each have an `id`. `children(path, item)` renders one item. */
+/** Edits and reorders list `name`, whose items have an `id`. `children(path, item)` renders one. */
 export function ListField({ form, name, title, hint, addLabel, maxCount, createItem, children }) {
   const { t } = useTranslation();
   const items = form.values[name];
@@ -41,14 +41,23 @@ export function ListField({ form, name, title, hint, addLabel, maxCount, createI
           bdrs="md"
         >
           {children(`${name}.${index}`, item)}
-          <ActionIcon
-            color="neutral"
-            mt={26}
-            aria-label={t('remove')}
-            onClick={() => setItems(items.toSpliced(index, 1))}
-          >
-            <IoTrashOutline size={18} />
-          </ActionIcon>
+          <Group gap={0} mt={26} mr={-8} wrap="nowrap">
+            <ActionIcon
+              color="neutral"
+              aria-label={t('shell:moveUp')}
+              style={{ visibility: index === 0 ? 'hidden' : undefined }}
+              onClick={() => setItems(items.toSpliced(index - 1, 2, item, items[index - 1]))}
+            >
+              <IoArrowUp size={18} />
+            </ActionIcon>
+            <ActionIcon
+              color="neutral"
+              aria-label={t('remove')}
+              onClick={() => setItems(items.toSpliced(index, 1))}
+            >
+              <IoTrashOutline size={18} />
+            </ActionIcon>
+          </Group>
         </Group>
       ))}
       <ListError form={form} name={name} />

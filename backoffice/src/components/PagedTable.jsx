@@ -3,15 +3,33 @@ import { useTranslation } from 'react-i18next';
 import { IoChevronBack, IoChevronForward } from 'react-icons/io5';
 import { QueryState } from './QueryState.jsx';
 
-/** `columns` are `{ header, renderCell(row), align?, width? }`. Each row has an `id`. */
-export function DataTable({ label, columns, rows, minWidth = 720, maxHeight }) {
+const MIN_TABLE_WIDTH = 580;
+
+/**
+ * `columns` are `{ header, renderCell(row), align?, width?, isNoWrap?, visibleFrom? }`, where
+ * `visibleFrom` is a breakpoint. Each row has an `id`.
+ */
+export function DataTable({ label, columns, rows, maxHeight }) {
   return (
-    <Table.ScrollContainer type="native" minWidth={minWidth} maxHeight={maxHeight} tabIndex={0}>
-      <Table aria-label={label} verticalSpacing={8} highlightOnHover>
+    <Table.ScrollContainer
+      type="native"
+      minWidth={MIN_TABLE_WIDTH}
+      maxHeight={maxHeight}
+      tabIndex={0}
+    >
+      <Table aria-label={label} verticalSpacing={8} horizontalSpacing={8} highlightOnHover>
         <Table.Thead>
           <Table.Tr>
-            {columns.map(({ header, align, width }, index) => (
-              <Table.Th key={index} ta={align} w={width} fz="xs" fw={600} c="dimmed">
+            {columns.map(({ header, align, width, visibleFrom }, index) => (
+              <Table.Th
+                key={index}
+                ta={align}
+                w={width}
+                visibleFrom={visibleFrom}
+                fz="xs"
+                fw={600}
+                c="dimmed"
+              >
                 {header}
               </Table.Th>
             ))}
@@ -20,8 +38,13 @@ export function DataTable({ label, columns, rows, minWidth = 720, maxHeight }) {
         <Table.Tbody>
           {rows.map((row) => (
             <Table.Tr key={row.id}>
-              {columns.map(({ renderCell, align }, index) => (
-                <Table.Td key={index} ta={align}>
+              {columns.map(({ renderCell, align, isNoWrap, visibleFrom }, index) => (
+                <Table.Td
+                  key={index}
+                  ta={align}
+                  visibleFrom={visibleFrom}
+                  style={{ whiteSpace: isNoWrap ? 'nowrap' : undefined }}
+                >
                   {renderCell(row)}
                 </Table.Td>
               ))}

@@ -11,11 +11,11 @@ export function Thumbnail({ url, size = 44, ...avatarProps }) {
 }
 
 /** A product, or its summary, as a picture and a name with `detail` below. */
-export function ProductLabel({ product, detail }) {
+export function ProductLabel({ product, detail, imageVisibleFrom }) {
   const { localizeField } = useFormat();
   return (
     <Group gap={12} wrap="nowrap">
-      <Thumbnail url={product.images[0]} />
+      <Thumbnail url={product.images[0]} visibleFrom={imageVisibleFrom} />
       <div>
         <Text size="sm" fw={600} lineClamp={2}>
           {localizeField(product, 'name')}

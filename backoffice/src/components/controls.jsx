@@ -1,16 +1,23 @@
 // Small controls that pages share.
-import { Button, SimpleGrid, TextInput } from '@mantine/core';
+import { Box, Button, SimpleGrid, TextInput } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
 import { IoSearchOutline } from 'react-icons/io5';
 
-/** A button of the page header. One on each page is `isPrimary`. */
-export function HeaderButton({ icon: Icon, isPrimary = false, ...buttonProps }) {
+/** A button of the page header. One on each page is `isPrimary`, and keeps its icon at any width. */
+export function HeaderButton({ icon: Icon, isPrimary = false, children, ...buttonProps }) {
   return (
-    <Button
-      variant={isPrimary ? 'filled' : 'outline'}
-      leftSection={<Icon size={18} aria-hidden />}
-      {...buttonProps}
-    />
+    <Button variant={isPrimary ? 'filled' : 'outline'} {...buttonProps}>
+      <Box
+        component={Icon}
+        w={18}
+        h={18}
+        mr={8}
+        ml={-4}
+        visibleFrom={isPrimary ? undefined : 'lg'}
+        aria-hidden
+      />
+      {children}
+    </Button>
   );
 }
 

@@ -39,7 +39,9 @@ export function NumberField({ form, name, ...inputProps }) {
 }
 
 export function WonField(props) {
-  return <NumberField leftSection="₩" leftSectionPointerEvents="none" {...props} />;
+  return (
+    <NumberField leftSection="₩" leftSectionPointerEvents="none" allowDecimal={false} {...props} />
+  );
 }
 
 export function SelectField({ form, name, ...inputProps }) {

@@ -1,3 +1,4 @@
+export * from './CaptionedText.jsx';
 export * from './controls.jsx';
 export * from './Dialog.jsx';
 export * from './EmptyState.jsx';
@@ -16,3 +17,4 @@ export * from './QueryState.jsx';
 export * from './Section.jsx';
 export * from './SidePanel.jsx';
 export * from './TaskProgress.jsx';
+export * from './WarningList.jsx';

@@ -16,12 +16,12 @@ export function DisplayControls({ children }) {
   const nextScheme = useComputedColorScheme() === 'dark' ? 'light' : 'dark';
   const nextLanguage = i18n.language === 'ko' ? 'en' : 'ko';
   return (
-    <Group gap={0} wrap="nowrap">
+    <Group gap={0}>
       <Button
         variant="subtle"
         color="neutral"
         size="sm"
-        px={10}
+        px={{ base: 10, sm: 4, lg: 10 }}
         mr="auto"
         lang={nextLanguage}
         leftSection={<IoLanguageOutline size={18} aria-hidden />}

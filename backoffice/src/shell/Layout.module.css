@@ -27,3 +27,33 @@
   background: var(--sc-primary-tint);
   color: var(--sc-primary);
 }
+
+.badge {
+  margin-left: auto;
+}
+
+/* From Mantine's "sm" breakpoint to its "lg", the navigation is a rail. */
+@media (48em <= width < 75em) {
+  .link {
+    position: relative;
+    flex-direction: column;
+    justify-content: center;
+    gap: 0;
+    min-height: clamp(3rem, 6.5dvh, 3.75rem);
+    padding: 0.25rem 0 0;
+    font-size: 0.75rem;
+    white-space: nowrap;
+  }
+
+  .link .badge {
+    position: absolute;
+    bottom: 50%;
+    left: calc(50% + 0.75rem);
+    height: 1.125rem;
+    font-size: 0.6875rem;
+  }
+
+  .email {
+    display: none;
+  }
+}

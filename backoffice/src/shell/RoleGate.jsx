@@ -2,6 +2,7 @@
 import { Button } from '@mantine/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../appModules.js';
 import { useServices } from '../hooks/useServices.js';
 import { useLiveQuery } from '../hooks/useSourceQuery.js';
 import { CrashPage } from './CrashPage.jsx';
@@ -29,12 +30,16 @@ export function RoleGate() {
   const { t } = useTranslation('shell');
   const { authService } = useServices();
   const userId = useUserId();
+  const isOnline = useIsOnline();
   const { data: operator, error } = useLiveQuery(
     userId ? { document: `operators/${userId}` } : null,
   );
 
   if (userId === null) return <SignInPage />;
   if (error) return <CrashPage />;
+  if (operator === undefined && !isOnline) {
+    return <EntryCard title={t('common:offline.title')} message={t('common:offline.message')} />;
+  }
   if (operator === undefined) return <LoadingPage />;
   if (operator) return <Layout operator={operator} />;
   return (

@@ -11,7 +11,7 @@ export const routes = [
     HydrateFallback: LoadingPage,
     children: [
       ...PAGES.map(({ path, loadComponent }) => ({ path, lazy: { Component: loadComponent } })),
-      { path: '*', loader: () => redirect(PAGES[0].path) },
+      { path: '*', Component: LoadingPage, loader: () => redirect(PAGES[0].path) },
     ],
   },
 ];

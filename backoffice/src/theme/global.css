@@ -5,11 +5,6 @@ body {
   overflow-wrap: break-word;
 }
 
-:root body .mantine-Input-wrapper {
-  --input-height: 2.75rem;
-  --input-radius: 0.75rem;
-}
-
 :root body .mantine-Input-wrapper:not([data-error]) {
   --input-bd: var(--sc-control-border);
 }

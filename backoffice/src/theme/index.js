@@ -104,6 +104,9 @@ export const theme = createTheme({
     Badge: { defaultProps: { variant: 'light', radius: 'sm', size: 'lg', tt: 'none', px: 8 } },
     Button: { defaultProps: { size: 'md', h: 44 } },
     Checkbox: { defaultProps: { radius: 6, iconColor: 'var(--sc-on-primary)' } },
+    Input: {
+      vars: () => ({ wrapper: { '--input-height': '2.75rem', '--input-radius': '0.75rem' } }),
+    },
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
     },

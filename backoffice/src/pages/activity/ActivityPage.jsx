@@ -4,7 +4,14 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoDocumentTextOutline } from 'react-icons/io5';
 import { useFormat } from '../../appModules.js';
-import { EmptyState, FilterPills, Page, PagedTable, Section } from '../../components/index.js';
+import {
+  CaptionedText,
+  EmptyState,
+  FilterPills,
+  Page,
+  PagedTable,
+  Section,
+} from '../../components/index.js';
 import { usePagedQuery } from '../../hooks/useSourceQuery.js';
 import { ChangeList } from './ChangeList.jsx';
 
@@ -42,21 +49,20 @@ export function ActivityPage() {
     );
   }
 
+  function renderAuthor({ createdAt, operatorEmail }) {
+    return (
+      <CaptionedText caption={operatorEmail ?? t('orders:deletedAccount')}>
+        {formatDate(createdAt, 'dateTime')}
+      </CaptionedText>
+    );
+  }
+
   const columns = [
-    {
-      header: t('time'),
-      width: 190,
-      renderCell: ({ createdAt }) => formatDate(createdAt, 'dateTime'),
-    },
-    {
-      header: t('operator'),
-      width: 200,
-      renderCell: ({ operatorEmail }) => operatorEmail ?? t('orders:deletedAccount'),
-    },
+    { header: t('timeAndOperator'), width: { base: 180, lg: 240 }, renderCell: renderAuthor },
     { header: t('action'), renderCell: renderAction },
     {
       header: t('changes'),
-      width: '30%',
+      width: '36%',
       renderCell: ({ changes }) => <ChangeList changes={changes} />,
     },
   ];
@@ -76,7 +82,6 @@ export function ActivityPage() {
         <PagedTable
           label={t('shell:pages.activity')}
           query={query}
-          minWidth={860}
           columns={columns}
           emptyState={
             <EmptyState

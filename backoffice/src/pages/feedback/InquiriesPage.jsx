@@ -36,7 +36,7 @@ function WaitingTime({ since }) {
   );
 }
 
-function QuestionCell({ inquiry: { text, authorName, mediaUrls } }) {
+function QuestionCell({ inquiry: { text, authorName, mediaUrls, answer } }) {
   const { t } = useTranslation('feedback');
   return (
     <>
@@ -52,6 +52,11 @@ function QuestionCell({ inquiry: { text, authorName, mediaUrls } }) {
           </Group>
         )}
       </Group>
+      {answer && (
+        <Text size="xs" c="dimmed" mt={4} lineClamp={2} className={classes.postText}>
+          {t('inquiries.answerExcerpt', { answer })}
+        </Text>
+      )}
     </>
   );
 }
@@ -82,14 +87,14 @@ export function InquiriesPage() {
     },
     {
       header: t(`inquiries.${status}.time`),
-      width: isQueue ? 120 : 170,
+      width: { base: 96, md: 170 },
       renderCell: ({ createdAt, answeredAt }) =>
         isQueue ? <WaitingTime since={createdAt} /> : formatDate(answeredAt, 'dateTime'),
     },
     {
       header: t('shell:actions'),
       align: 'right',
-      width: 140,
+      width: 120,
       renderCell: (inquiry) => (
         <Button
           variant={isQueue ? 'light' : 'default'}

@@ -77,7 +77,7 @@ export function ReviewsPage() {
     {
       header: t('shell:actions'),
       align: 'right',
-      width: 140,
+      width: 120,
       renderCell: (review) => <VisibilityButton review={review} />,
     },
   ];

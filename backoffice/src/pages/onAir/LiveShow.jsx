@@ -93,7 +93,7 @@ function ShowDetails({ slot, products, now }) {
             <Text fz={28} fw={800}>
               {formatPrice(featuredProduct)}
             </Text>
-            {slot.livePrice !== null && (
+            {slot.livePrice !== null && slot.livePrice < featuredProduct.basePrice && (
               <Text c="dimmed" td="line-through">
                 {formatWon(featuredProduct.basePrice)}
               </Text>

@@ -1,5 +1,5 @@
 // The current show, what comes next, what needs attention, and recent sales.
-import { Grid, Group, Stack, Text } from '@mantine/core';
+import { Flex, Grid, Group, Stack, Text } from '@mantine/core';
 import {
   addDaysToKey,
   findLiveSlot,
@@ -47,17 +47,17 @@ function Dashboard({ schedule, now, windowEndAt }) {
   const gaps = findScheduleGaps(schedule.slots, { startAt: now, endAt: windowEndAt });
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, lg: 8 }}>
+      <Grid.Col span={{ base: 12, md: 8 }}>
         <Stack h="100%">
           {liveSlot ? <LiveShow slot={liveSlot} now={now} /> : <NoLiveShow />}
           <SalesChart {...schedule} now={now} />
         </Stack>
       </Grid.Col>
-      <Grid.Col span={{ base: 12, lg: 4 }}>
-        <Stack h="100%">
+      <Grid.Col span={{ base: 12, md: 4 }}>
+        <Flex h="100%" gap="md" direction={{ base: 'column', sm: 'row', md: 'column' }}>
           <AttentionList gaps={gaps} now={now} />
           <NextShows {...schedule} now={now} />
-        </Stack>
+        </Flex>
       </Grid.Col>
     </Grid>
   );

@@ -3,7 +3,7 @@ import { Button, Select, Text } from '@mantine/core';
 import { getCarrierName } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Dialog, FilePicker, FilePreview } from '../../components/index.js';
+import { CaptionedText, Dialog, FilePicker, FilePreview } from '../../components/index.js';
 import { useFilePreview } from '../../hooks/useFilePreview.js';
 import { useServices } from '../../hooks/useServices.js';
 import { MoveStatus } from './MoveStatus.jsx';
@@ -29,14 +29,23 @@ export function ImportTrackingDialog({ onClose }) {
     if (nextInput.file) preview.run(nextInput);
   }
 
+  // A row that could not be parsed shows its cells as written.
+  function renderShipment({ shipment, cells }) {
+    const carrierName = shipment ? getCarrierName(shipment.carrier, i18n.language) : cells.carrier;
+    return (
+      <CaptionedText caption={carrierName}>{(shipment ?? cells).trackingNumber}</CaptionedText>
+    );
+  }
+
   const columns = [
-    { header: t('order'), renderCell: ({ cells }) => cells.orderNumber },
     {
-      header: t('carrier'),
-      renderCell: ({ shipment, cells }) =>
-        shipment ? getCarrierName(shipment.carrier, i18n.language) : cells.carrier,
+      header: t('order'),
+      isNoWrap: true,
+      renderCell: ({ orderNumber, cells, recipient }) => (
+        <CaptionedText caption={recipient?.name}>{orderNumber ?? cells.orderNumber}</CaptionedText>
+      ),
     },
-    { header: t('trackingNumber'), renderCell: ({ cells }) => cells.trackingNumber },
+    { header: t('trackingNumber'), renderCell: renderShipment },
   ];
   return (
     <Dialog title={t('tracking.title')} size={920} isBusy={move.isPending} onClose={onClose}>

@@ -1,6 +1,13 @@
 // Everything that is stored about one order.
 import { Anchor, Divider, Group, Stack, Text, Title } from '@mantine/core';
-import { formatPhone, getCarrierName, getTrackingUrl, ORDER_STATUSES } from '@showcart/domain';
+import {
+  formatNumber,
+  formatPhone,
+  FULFILMENT_STATUSES,
+  getCarrierName,
+  getTrackingUrl,
+  ORDER_STATUSES,
+} from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../appModules.js';
 import { DetailRow, PriceBreakdown, ProductLabel } from '../../components/index.js';
@@ -78,6 +85,11 @@ export function OrderDetails({ order }) {
         {instalmentMonths > 0 && (
           <DetailRow label={t('details.instalments')}>
             {t('promotions:months', { months: instalmentMonths })}
+          </DetailRow>
+        )}
+        {FULFILMENT_STATUSES.includes(order.status) && (
+          <DetailRow label={t('details.pointsEarned')}>
+            {formatNumber(order.pointsEarned)}
           </DetailRow>
         )}
         {failure && (

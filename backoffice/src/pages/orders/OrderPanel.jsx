@@ -30,7 +30,9 @@ function CancelDialog({ order, onClose }) {
   return (
     <ConfirmDialog
       title={t('cancel.title')}
-      message={t('cancel.message', { amount: formatWon(order.total) })}
+      message={t(order.total > 0 ? 'cancel.message' : 'cancel.unchargedMessage', {
+        amount: formatWon(order.total),
+      })}
       confirmLabel={t('cancel.confirm')}
       cancelLabel={t('cancel.keep')}
       action={action}

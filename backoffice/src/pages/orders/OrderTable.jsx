@@ -1,12 +1,12 @@
 // One page of orders, with a selection that can span pages.
-import { Anchor, Checkbox, Text } from '@mantine/core';
+import { Anchor, Checkbox } from '@mantine/core';
 import { formatPhone } from '@showcart/domain';
 import { differenceBy, sumBy, unionBy } from 'es-toolkit';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { IoCubeOutline } from 'react-icons/io5';
 import { useFormat } from '../../appModules.js';
-import { EmptyState, PagedTable, ProductLabel } from '../../components/index.js';
+import { CaptionedText, EmptyState, PagedTable, ProductLabel } from '../../components/index.js';
 import { usePagedQuery } from '../../hooks/useSourceQuery.js';
 import { OrderStatus } from './OrderStatus.jsx';
 import { SelectionBar } from './SelectionBar.jsx';
@@ -19,14 +19,11 @@ function useDetailColumns(onOpenOrder) {
 
   function renderNumber({ id, orderNumber, createdAt }) {
     return (
-      <>
+      <CaptionedText caption={formatDate(createdAt, 'dateTime')}>
         <Anchor component="button" size="sm" fw={600} onClick={() => onOpenOrder(id)}>
           {orderNumber}
         </Anchor>
-        <Text size="xs" c="dimmed">
-          {formatDate(createdAt, 'dateTime')}
-        </Text>
-      </>
+      </CaptionedText>
     );
   }
 
@@ -36,29 +33,27 @@ function useDetailColumns(onOpenOrder) {
       quantity,
       otherCount: items.length - 1,
     });
-    return <ProductLabel product={items[0].product} detail={detail} />;
+    return <ProductLabel product={items[0].product} detail={detail} imageVisibleFrom="md" />;
   }
 
   function renderRecipient({ recipient, isGift }) {
     if (!recipient) return t('deletedAccount');
     return (
-      <>
+      <CaptionedText caption={formatPhone(recipient.phone)}>
         {isGift ? `${recipient.name} · ${t('gift')}` : recipient.name}
-        <Text size="xs" c="dimmed">
-          {formatPhone(recipient.phone)}
-        </Text>
-      </>
+      </CaptionedText>
     );
   }
 
   return [
-    { header: t('order'), renderCell: renderNumber },
+    { header: t('order'), isNoWrap: true, renderCell: renderNumber },
     { header: t('items'), renderCell: renderItems },
-    { header: t('recipient'), renderCell: renderRecipient },
+    { header: t('recipient'), width: { base: 124, md: 180 }, renderCell: renderRecipient },
     { header: t('shell:status'), renderCell: (order) => <OrderStatus order={order} /> },
     {
       header: t('common:price.total'),
       align: 'right',
+      isNoWrap: true,
       renderCell: ({ total }) => <b>{formatWon(total)}</b>,
     },
   ];
@@ -92,7 +87,7 @@ export function OrderTable({ source, emptyKey, onOpenOrder }) {
 
   const selectionColumn = {
     header: renderCheckbox(t('selection.page'), pageOrders),
-    width: 44,
+    width: 36,
     renderCell: (order) =>
       renderCheckbox(t('selection.order', { number: order.orderNumber }), [order]),
   };
@@ -101,7 +96,6 @@ export function OrderTable({ source, emptyKey, onOpenOrder }) {
       <PagedTable
         label={t('shell:pages.orders')}
         query={query}
-        minWidth={860}
         columns={[selectionColumn, ...detailColumns]}
         emptyState={
           <EmptyState

@@ -1,6 +1,7 @@
 import { ErrorCode, getDayKey, ShopError } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { useAction } from '../../hooks/useAction.js';
+import { useNow } from '../../hooks/useServerStatus.js';
 import { useServices } from '../../hooks/useServices.js';
 import { downloadBlob } from '../../services/download.js';
 import { readOldestOrdersToShip, readOrdersByNumber } from '../../services/orders.js';
@@ -11,6 +12,7 @@ import { showToast } from '../../services/toast.js';
 export function usePackingListExport() {
   const { t, i18n } = useTranslation('orders');
   const { backend } = useServices();
+  const now = useNow();
   return useAction(async (selectedOrders) => {
     // A selection is read again, so an order cancelled since then is not packed.
     const orders = selectedOrders
@@ -25,7 +27,7 @@ export function usePackingListExport() {
 
     const { writePackingList } = await import('../../files/writeWorkbooks.js');
     const workbook = await writePackingList(unshippedOrders, i18n.language);
-    downloadBlob(workbook, `packing-list-${getDayKey(Date.now())}.xlsx`);
+    downloadBlob(workbook, `packing-list-${getDayKey(now)}.xlsx`);
     showToast(t('packingList.done', { count: unshippedOrders.length }));
   });
 }

@@ -60,7 +60,7 @@ export function CategoriesPanel({ categories, onClose }) {
   const { form } = panel;
   const iconOptions = Object.keys(ICONS).map((value) => ({ value, label: t(`icons.${value}`) }));
   return (
-    <FormPanel {...panel} size={680} title={t('categories.edit')}>
+    <FormPanel {...panel} size={720} title={t('categories.edit')}>
       <ListField
         form={form}
         name="items"

@@ -27,6 +27,7 @@ function AddressInput({ onAdd }) {
 
   function addAddress(event) {
     event.preventDefault();
+    if (address === '') return setIsInvalid(false);
     const isValid = productEditSchema.fields.images.isValidSync([address]);
     setIsInvalid(!isValid);
     if (!isValid) return;
@@ -44,6 +45,7 @@ function AddressInput({ onAdd }) {
         value={address}
         error={isInvalid && t('validation:url')}
         onChange={(event) => setAddress(event.target.value)}
+        onBlur={addAddress}
         onKeyDown={(event) => event.key === 'Enter' && addAddress(event)}
       />
       <Button variant="light" size="sm" onClick={addAddress}>
@@ -53,20 +55,27 @@ function AddressInput({ onAdd }) {
   );
 }
 
-function UploadButton({ onAdd }) {
+function UploadButton({ onAdd, onBusyChange }) {
   const { t } = useTranslation('products');
   const { runOperatorAction } = useServices();
   const resetRef = useRef(null);
   const upload = useAction(async (files) => {
-    resetRef.current();
     for (const file of files) onAdd(await uploadProductImage(runOperatorAction, file));
   });
+
+  async function uploadFiles(files) {
+    resetRef.current();
+    onBusyChange(true);
+    await upload.run(files);
+    onBusyChange(false);
+  }
+
   return (
     <FileButton
       multiple
       accept="image/jpeg,image/png,image/webp"
       resetRef={resetRef}
-      onChange={upload.run}
+      onChange={uploadFiles}
     >
       {(buttonProps) => (
         <Button
@@ -83,7 +92,7 @@ function UploadButton({ onAdd }) {
   );
 }
 
-export function ImagesField({ form }) {
+export function ImagesField({ form, onBusyChange }) {
   const { t } = useTranslation('products');
   const { isMediaEnabled } = useServerStatus();
   const { images } = form.values;
@@ -124,7 +133,7 @@ export function ImagesField({ form }) {
       {images.length < MAX_PRODUCT_IMAGES && (
         <Group gap={8} align="flex-start">
           <AddressInput onAdd={addImage} />
-          {isMediaEnabled && <UploadButton onAdd={addImage} />}
+          {isMediaEnabled && <UploadButton onAdd={addImage} onBusyChange={onBusyChange} />}
         </Group>
       )}
       <ListError form={form} name="images" />

@@ -2,6 +2,7 @@
 import { Checkbox, Divider } from '@mantine/core';
 import { MAX_PRODUCT_OPTIONS, PRODUCT_LINES, productEditSchema } from '@showcart/domain';
 import { toMerged } from 'es-toolkit';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import {
@@ -89,10 +90,16 @@ export function ProductPanel({ product, onClose }) {
     onClose,
   });
   const { form } = panel;
+  const [isUploading, setIsUploading] = useState(false);
   const hasOwnStock = product.options?.length === 0;
   const lineOptions = PRODUCT_LINES.map((value) => ({ value, label: t(`labels.${value}`) }));
   return (
-    <FormPanel {...panel} size={680} title={product.id ? t('edit') : t('new')}>
+    <FormPanel
+      {...panel}
+      size={680}
+      isSubmitDisabled={isUploading}
+      title={product.id ? t('edit') : t('new')}
+    >
       <FieldRow>
         <TextField form={form} name="name" label={t('fields.name')} data-autofocus />
         <TextField form={form} name="translations.ko.name" label={t('fields.koreanName')} />
@@ -130,7 +137,7 @@ export function ProductPanel({ product, onClose }) {
         )}
       </FieldRow>
       <Divider />
-      <ImagesField form={form} />
+      <ImagesField form={form} onBusyChange={setIsUploading} />
       <Divider />
       <OptionsField form={form} storedOptions={product.options ?? []} />
       <Divider />

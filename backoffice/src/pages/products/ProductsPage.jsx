@@ -54,10 +54,11 @@ function useColumns(products, { onEdit, onAdjustStock }) {
     },
     {
       header: t('fields.category'),
+      visibleFrom: 'md',
       renderCell: ({ categoryId }) =>
         categoryOptions.find(({ value }) => value === categoryId)?.label,
     },
-    { header: t('fields.line'), renderCell: ({ line }) => t(`labels.${line}`) },
+    { header: t('fields.line'), visibleFrom: 'md', renderCell: ({ line }) => t(`labels.${line}`) },
     {
       header: t('fields.basePrice'),
       align: 'right',

@@ -24,6 +24,7 @@ import {
 } from '../../components/index.js';
 import { useActionForm } from '../../hooks/useActionForm.js';
 import { useNow } from '../../hooks/useServerStatus.js';
+import { LastDayField } from './LastDayField.jsx';
 import { createPromotionValues } from './promotionValues.js';
 import { pickValidTerms, SamplePrice } from './SamplePrice.jsx';
 
@@ -31,14 +32,14 @@ const DEFAULT_DISCOUNT_TERMS = { rate: null, maxAmount: null, minSpend: 0 };
 const DISCOUNT_DEFAULTS = { ...DEFAULT_DISCOUNT_TERMS, issuer: null, productIds: [] };
 const OFFER_DEFAULTS = { issuer: null, months: [] };
 
-function IssuerAndPeriodFields({ form }) {
+function IssuerAndPeriodFields({ form, now }) {
   const { t } = useTranslation('promotions');
   const { formatIssuer } = useFormat();
   const issuerOptions = ISSUERS.map((value) => ({ value, label: formatIssuer(value) }));
   return (
     <>
       <DayField form={form} name="validFrom" label={t('fields.firstDay')} />
-      <DayField form={form} name="validTo" label={t('fields.lastDay')} isPeriodEnd />
+      <LastDayField form={form} now={now} />
       <SelectField form={form} name="issuer" label={t('fields.issuer')} data={issuerOptions} />
     </>
   );
@@ -61,7 +62,7 @@ export function CardDiscountPanel({ cardDiscount, onClose }) {
       title={cardDiscount.id ? t('cardDiscounts.edit') : t('cardDiscounts.new')}
     >
       <FieldRow>
-        <IssuerAndPeriodFields form={form} />
+        <IssuerAndPeriodFields form={form} now={now} />
         <WonField form={form} name="minSpend" label={t('fields.minSpend')} />
         <NumberField form={form} name="rate" label={t('fields.rate')} rightSection="%" />
         <WonField form={form} name="maxAmount" label={t('fields.maxDiscount')} />
@@ -111,7 +112,7 @@ export function InstalmentOfferPanel({ offer, onClose }) {
   return (
     <FormPanel {...panel} title={offer.id ? t('instalmentOffers.edit') : t('instalmentOffers.new')}>
       <FieldRow>
-        <IssuerAndPeriodFields form={form} />
+        <IssuerAndPeriodFields form={form} now={now} />
       </FieldRow>
       <MultiSelectField form={form} name="months" label={t('fields.months')} data={monthOptions} />
       <SamplePrice>

@@ -4,7 +4,7 @@ import { IoAdd, IoCalendarNumberOutline, IoCardOutline } from 'react-icons/io5';
 import { useFormat } from '../../appModules.js';
 import { HeaderButton, Page, Section } from '../../components/index.js';
 import { CardDiscountPanel, InstalmentOfferPanel } from './CardBenefitPanels.jsx';
-import { PromotionTable } from './PromotionTable.jsx';
+import { DiscountCell, PromotionTable } from './PromotionTable.jsx';
 
 export function CardBenefitsPage() {
   const { t } = useTranslation('promotions');
@@ -15,9 +15,12 @@ export function CardBenefitsPage() {
   const discountColumns = [
     {
       header: t('discount'),
-      renderCell: ({ rate, maxAmount }) => t('cappedRate', { rate, amount: formatWon(maxAmount) }),
+      renderCell: ({ rate, maxAmount, minSpend }) => (
+        <DiscountCell minSpend={minSpend}>
+          {t('cappedRate', { rate, amount: formatWon(maxAmount) })}
+        </DiscountCell>
+      ),
     },
-    { header: t('fields.minSpend'), renderCell: ({ minSpend }) => formatWon(minSpend) },
     {
       header: t('fields.products'),
       renderCell: ({ productIds }) =>

@@ -2,7 +2,6 @@ import { Text } from '@mantine/core';
 import { couponEditSchema } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import {
-  DayField,
   FieldRow,
   FormPanel,
   NumberField,
@@ -12,6 +11,7 @@ import {
 } from '../../components/index.js';
 import { useActionForm } from '../../hooks/useActionForm.js';
 import { useNow } from '../../hooks/useServerStatus.js';
+import { LastDayField } from './LastDayField.jsx';
 import { createPromotionValues } from './promotionValues.js';
 import { pickValidTerms, SamplePrice } from './SamplePrice.jsx';
 
@@ -42,7 +42,7 @@ export function CouponPanel({ coupon, onClose }) {
       <FieldRow>
         <TextField form={form} name="title" label={t('fields.title')} data-autofocus />
         <TextField form={form} name="translations.ko.title" label={t('fields.koreanTitle')} />
-        <DayField form={form} name="validTo" label={t('fields.lastDay')} isPeriodEnd />
+        <LastDayField form={form} now={now} />
         <NumberField form={form} name="totalQuantity" label={t('common:quantity')} />
         <SelectField
           form={form}

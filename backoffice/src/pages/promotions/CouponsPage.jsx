@@ -6,11 +6,11 @@ import { IoAdd, IoTicketOutline } from 'react-icons/io5';
 import { useFormat } from '../../appModules.js';
 import { HeaderButton, Page, Section } from '../../components/index.js';
 import { CouponPanel } from './CouponPanel.jsx';
-import { PromotionTable } from './PromotionTable.jsx';
+import { DiscountCell, PromotionTable } from './PromotionTable.jsx';
 
 function renderDownloads({ issuedCount, totalQuantity }) {
   return (
-    <Stack gap={4} w={120}>
+    <Stack gap={4} maw={140}>
       {`${formatNumber(issuedCount)} / ${formatNumber(totalQuantity)}`}
       <Progress.Root size="sm">
         <Progress.Section value={(issuedCount / totalQuantity) * 100} withAria={false} />
@@ -32,8 +32,12 @@ export function CouponsPage() {
   }
 
   const columns = [
-    { header: t('discount'), renderCell: formatDiscount },
-    { header: t('fields.minSpend'), renderCell: ({ minSpend }) => formatWon(minSpend) },
+    {
+      header: t('discount'),
+      renderCell: (coupon) => (
+        <DiscountCell minSpend={coupon.minSpend}>{formatDiscount(coupon)}</DiscountCell>
+      ),
+    },
     { header: t('coupons.downloaded'), renderCell: renderDownloads },
   ];
   const newButton = (

@@ -4,7 +4,13 @@ import { SECOND_MS } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../appModules.js';
-import { ConfirmDialog, EditButton, EmptyState, PagedTable } from '../../components/index.js';
+import {
+  CaptionedText,
+  ConfirmDialog,
+  EditButton,
+  EmptyState,
+  PagedTable,
+} from '../../components/index.js';
 import { useOperatorAction } from '../../hooks/useAction.js';
 import { useNow } from '../../hooks/useServerStatus.js';
 import { usePagedQuery } from '../../hooks/useSourceQuery.js';
@@ -39,6 +45,14 @@ function EndDialog({ collection, promotion, name, onClose }) {
       onClose={onClose}
     />
   );
+}
+
+/** The discount as `children`, above the minimum spend that it needs. */
+export function DiscountCell({ minSpend, children }) {
+  const { t } = useTranslation('promotions');
+  const { formatWon } = useFormat();
+  const caption = minSpend > 0 ? t('fromSpend', { amount: formatWon(minSpend) }) : t('anySpend');
+  return <CaptionedText caption={caption}>{children}</CaptionedText>;
 }
 
 /** `columns` follow the name, which is a coupon's title or a benefit's issuer. */
@@ -88,16 +102,19 @@ export function PromotionTable({ collection, icon, columns, onEdit }) {
       <PagedTable
         label={t(`${collection}.title`)}
         query={query}
-        minWidth={900}
         columns={[
           {
             header: t(isCoupon ? 'fields.title' : 'fields.issuer'),
-            renderCell: (promotion) => <b>{formatName(promotion)}</b>,
+            width: '27%',
+            renderCell: (promotion) => (
+              <CaptionedText caption={formatPeriod(promotion)}>
+                <b>{formatName(promotion)}</b>
+              </CaptionedText>
+            ),
           },
           ...columns,
-          { header: t('period'), renderCell: formatPeriod },
-          { header: t('shell:status'), renderCell: renderState },
-          { header: t('shell:actions'), align: 'right', width: 170, renderCell: renderActions },
+          { header: t('shell:status'), width: '13%', renderCell: renderState },
+          { header: t('shell:actions'), align: 'right', width: 150, renderCell: renderActions },
         ]}
         emptyState={
           <EmptyState

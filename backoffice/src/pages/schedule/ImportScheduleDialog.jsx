@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../appModules.js';
 import {
+  CaptionedText,
   Dialog,
   ErrorAlert,
   FilePicker,
@@ -20,34 +21,47 @@ import { formatClockPeriod } from './week.js';
 // A row that could not be parsed has no `startAt`, and shows its cells as written.
 function usePreviewColumns() {
   const { t } = useTranslation('schedule');
-  const { formatDate, formatWon } = useFormat();
+  const { formatDate, formatWon, localizeField } = useFormat();
+
+  function renderPeriod({ startAt, endAt, cells }) {
+    return startAt ? (
+      <CaptionedText caption={formatClockPeriod({ startAt, endAt })}>
+        {formatDate(startAt, 'date')}
+      </CaptionedText>
+    ) : (
+      <CaptionedText caption={`${cells.start}–${cells.end}`}>{cells.date}</CaptionedText>
+    );
+  }
+
+  function renderProduct({ product, cells }) {
+    if (!product) return cells.productCode;
+    return <CaptionedText caption={product.code}>{localizeField(product, 'name')}</CaptionedText>;
+  }
+
+  function renderPrice({ livePrice, product, cells }) {
+    const caption = product && t('import.regularPrice', { price: formatWon(product.basePrice) });
+    return (
+      <CaptionedText caption={caption}>
+        {livePrice ? formatWon(livePrice) : cells.livePrice}
+      </CaptionedText>
+    );
+  }
+
   return [
-    {
-      header: t('import.date'),
-      renderCell: (row) => (row.startAt ? formatDate(row.startAt, 'date') : row.cells.date),
-    },
-    {
-      header: t('import.time'),
-      renderCell: (row) =>
-        row.startAt ? formatClockPeriod(row) : `${row.cells.start}–${row.cells.end}`,
-    },
-    { header: t('slot.product'), renderCell: (row) => row.cells.productCode },
-    {
-      header: t('slot.livePrice'),
-      align: 'right',
-      renderCell: (row) => (row.livePrice ? formatWon(row.livePrice) : row.cells.livePrice),
-    },
+    { header: t('import.time'), width: 140, renderCell: renderPeriod },
+    { header: t('slot.product'), renderCell: renderProduct },
+    { header: t('slot.livePrice'), align: 'right', isNoWrap: true, renderCell: renderPrice },
   ];
 }
 
-export function ImportScheduleDialog({ onShowDay, onClose }) {
+export function ImportScheduleDialog({ now, onShowDay, onClose }) {
   const { t } = useTranslation('schedule');
   const { runOperatorAction } = useServices();
   const columns = usePreviewColumns();
   const [file, setFile] = useState(null);
   const preview = useFilePreview(async (selectedFile) => {
     const { checkScheduleFile } = await import('./checkScheduleFile.js');
-    return checkScheduleFile(runOperatorAction, selectedFile);
+    return checkScheduleFile(runOperatorAction, selectedFile, now);
   });
   const { slots, newCount } = preview.result ?? {};
   const importAction = useOperatorAction('importSchedule', {

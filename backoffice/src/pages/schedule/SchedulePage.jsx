@@ -132,9 +132,11 @@ export function SchedulePage() {
           )}
         </QueryState>
       </Section>
-      {editedSlot && <SlotPanel slot={editedSlot} onClose={() => setEditedSlot(null)} />}
+      {editedSlot && <SlotPanel slot={editedSlot} now={now} onClose={() => setEditedSlot(null)} />}
       {openTool === 'copy' && <CopyDayPanel sourceDay={shownDay} onClose={closeTool} />}
-      {openTool === 'import' && <ImportScheduleDialog onShowDay={showDay} onClose={closeTool} />}
+      {openTool === 'import' && (
+        <ImportScheduleDialog now={now} onShowDay={showDay} onClose={closeTool} />
+      )}
     </Page>
   );
 }

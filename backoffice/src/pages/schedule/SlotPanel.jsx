@@ -1,6 +1,6 @@
 // Adds, changes or removes one slot.
 import { Button, Divider, Group } from '@mantine/core';
-import { useDisclosure } from '@mantine/hooks';
+import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
 import { MAX_SLOT_COMPANIONS, slotEditSchema } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
@@ -13,11 +13,15 @@ import {
   ListField,
   ProductField,
   TextField,
+  WarningList,
   WonField,
 } from '../../components/index.js';
 import { useOperatorAction } from '../../hooks/useAction.js';
 import { useActionForm } from '../../hooks/useActionForm.js';
 import { useLiveQuery } from '../../hooks/useSourceQuery.js';
+import { listOfferWarnings, listPeriodWarnings } from './slotWarnings.js';
+
+const PRICE_WARNING_DELAY_MS = 800;
 
 function createOffer(offer) {
   return { id: createId(), productId: null, livePrice: null, ...offer };
@@ -36,12 +40,12 @@ function OfferFields({ form, pathPrefix = '', offer: { productId, livePrice } })
   const { t } = useTranslation('schedule');
   const { formatWon } = useFormat();
   const { data: product } = useLiveQuery(productId && getProductSource(productId));
+  // A price is implausibly low until its last digits are typed.
+  const [settledPrice] = useDebouncedValue(livePrice, PRICE_WARNING_DELAY_MS);
 
-  // A mistyped digit shows here as an implausible percentage.
   function describePrice({ basePrice }) {
     const price = formatWon(basePrice);
-    if (!livePrice) return t('slot.regularPrice', { price });
-    if (livePrice > basePrice) return t('slot.aboveRegularPrice', { price });
+    if (!livePrice || livePrice > basePrice) return t('slot.regularPrice', { price });
     return t('slot.percentOff', {
       price,
       percent: Math.floor(((basePrice - livePrice) * 100) / basePrice),
@@ -63,12 +67,15 @@ function OfferFields({ form, pathPrefix = '', offer: { productId, livePrice } })
         description={product && describePrice(product)}
         flex="2 1 140px"
       />
+      {product && (
+        <WarningList warnings={listOfferWarnings({ livePrice: settledPrice }, product)} />
+      )}
     </Group>
   );
 }
 
 /** `slot` is a published slot, or only `{ startAt, endAt }` for a new one. */
-export function SlotPanel({ slot, onClose }) {
+export function SlotPanel({ slot, now, onClose }) {
   const { t } = useTranslation('schedule');
   const [isRemoving, removal] = useDisclosure();
   const panel = useActionForm({
@@ -92,6 +99,7 @@ export function SlotPanel({ slot, onClose }) {
   return (
     <FormPanel
       {...panel}
+      size={620}
       title={slot.id ? t('slot.edit') : t('slot.new')}
       secondaryAction={slot.id && removeButton}
     >
@@ -105,6 +113,7 @@ export function SlotPanel({ slot, onClose }) {
         />
         <DateTimeField form={form} name="endAt" label={t('slot.end')} />
       </FieldRow>
+      <WarningList warnings={listPeriodWarnings(form.values, now)} />
       <TextField
         form={form}
         name="videoUrl"

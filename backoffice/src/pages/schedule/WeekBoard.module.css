@@ -1,9 +1,10 @@
 .board {
   --hour-height: 5rem;
+  --page-chrome-height: 8.75rem;
   display: grid;
-  grid-template-columns: 3.25rem repeat(7, minmax(8rem, 1fr));
+  grid-template-columns: 2.75rem repeat(7, minmax(5rem, 1fr));
   grid-template-rows: 2.25rem calc(24 * var(--hour-height));
-  height: max(24rem, calc(100dvh - 8.75rem));
+  height: max(24rem, calc(100dvh - var(--page-chrome-height)));
   overflow: auto;
   isolation: isolate;
 }
@@ -154,6 +155,36 @@
   position: sticky;
   top: 3.5rem;
   bottom: 1.5rem;
+}
+
+/* Below Mantine's "md" breakpoint, the page's buttons take a row of their own. */
+@media (width < 62em) {
+  .board {
+    --page-chrome-height: 11.5rem;
+  }
+}
+
+@container (max-width: 8.25rem) {
+  .slot {
+    gap: 0.3125rem;
+    padding-inline: 0.375rem 0.125rem;
+    font-size: 0.75rem;
+  }
+
+  .slot img {
+    width: 1.75rem;
+  }
+}
+
+@container (max-width: 7rem) {
+  .slot {
+    padding-inline: 0.3125rem 0;
+    border-radius: 0.5rem;
+  }
+
+  .slot img {
+    display: none;
+  }
 }
 
 @container (max-height: 4.25rem) {
