@@ -20,8 +20,15 @@ function assertSamePurchase(order, request) {
   }
 }
 
+// A delayed request can arrive after another order was both created and acknowledged.
+function assertNoUnseenOrder({ openOrderId, lastOrderId = null }, request) {
+  const isOutdated = request.lastOrderId !== undefined && request.lastOrderId !== lastOrderId;
+  const orderId = openOrderId ?? (isOutdated ? lastOrderId : null);
+  if (orderId) throw new ShopError(ErrorCode.ORDER_PENDING, { orderId });
+}
+
 function assertCanCreateOrder({ user, card, coupon }, request) {
-  if (user.openOrderId) throw new ShopError(ErrorCode.ORDER_PENDING, { orderId: user.openOrderId });
+  assertNoUnseenOrder(user, request);
   if (!card) throw new ShopError(ErrorCode.NOT_FOUND, { collection: 'paymentMethods' });
   if (request.couponId && coupon?.state !== 'owned') {
     throw new ShopError(ErrorCode.COUPON_NOT_APPLICABLE, { reason: 'notOwned' });

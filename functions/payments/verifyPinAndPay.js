@@ -22,7 +22,11 @@ async function addPendingOrder(context, transaction, request, price) {
   const order = { id: request.orderId, ...fields };
   transaction.create(getOrderRef(db, order.id), fields);
   const userChanges = holdCouponAndPoints(context, transaction, user, order);
-  addPinAttemptsReset(db, transaction, user.id, { ...userChanges, openOrderId: order.id });
+  addPinAttemptsReset(db, transaction, user.id, {
+    ...userChanges,
+    openOrderId: order.id,
+    lastOrderId: order.id,
+  });
   return { order, isReplay: false };
 }
 

@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { useSession } from '@/context/SessionContext';
 import { useSelection } from './useSelection';
 
-export function buildPayRequest({ lines, mode, quote, recipient }) {
+export function buildPayRequest({ lines, mode, quote, recipient, lastOrderId }) {
   const { name, phone, address, message = '', deliveryNote = '' } = recipient;
   return {
     lines: lines.map(({ productId, optionId, quantity }) => ({ productId, optionId, quantity })),
@@ -17,6 +17,7 @@ export function buildPayRequest({ lines, mode, quote, recipient }) {
     couponId: quote.coupon?.id ?? null,
     pointsUsed: quote.breakdown.pointsUsed,
     expectedTotal: quote.breakdown.total,
+    lastOrderId,
   };
 }
 
@@ -43,6 +44,7 @@ export function useCheckout({ lines, benefits, addresses, mode }) {
     recipient: mode === 'gift' ? giftRecipient : addressEntry,
     quote: quoteOrder({ ...benefits, lines, choices: { ...choices, paymentMethodId } }),
     pointsBalance: benefits.pointsBalance,
+    lastOrderId: user.lastOrderId ?? null,
     addressSelection,
     cardSelection,
     setGiftRecipient,

@@ -98,6 +98,41 @@ test('another payment is refused until the earlier outcome is acknowledged', asy
   assert.equal((await shop.pay()).status, 'paid');
 });
 
+test('a request that another device overtakes is refused, even after acknowledgement', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  const context = interceptCommit(shop.server, PAY_COMMITS.order, () => shop.placeOrder());
+
+  await assert.rejects(shop.pay({ lastOrderId: null }, context), { code: 'ORDER_PENDING' });
+
+  assert.deepEqual(shop.listCharges(), [45_000]);
+});
+
+test('a request with an outdated lastOrderId is refused with the id of the newest order', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  const olderOrder = await shop.placeOrder();
+  const newestOrder = await shop.placeOrder();
+
+  await assert.rejects(shop.pay({ lastOrderId: olderOrder.id }), {
+    code: 'ORDER_PENDING',
+    details: { orderId: newestOrder.id },
+  });
+});
+
+test('a request whose lastOrderId is the newest order is paid', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  const order = await shop.placeOrder();
+
+  assert.equal((await shop.pay({ lastOrderId: order.id })).status, 'paid');
+});
+
+test('a replay is not refused because its own order is now the newest', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+  const fields = { idempotencyKey: randomUUID(), lastOrderId: null };
+  const firstResult = await shop.pay(fields);
+
+  assert.deepEqual(await shop.pay(fields), firstResult);
+});
+
 test('a pending order cannot be acknowledged', async (testContext) => {
   const shop = await createPaymentShop(testContext);
   const order = await shop.placeOrder({ status: 'pending' });

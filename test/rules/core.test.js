@@ -118,6 +118,7 @@ const REFUSED_USER_CHANGES = [
   { role: 'operator' },
   { pinStatus: { failedAttempts: 0 } },
   { openOrderId: 'a' },
+  { lastOrderId: 'a' },
   { email: 'other@example.com' },
   { deletionRequestedAt: 1 },
   { name: 7 },

@@ -106,6 +106,27 @@ test('a retry after a timeout reuses the idempotency key', async () => {
   expect(second.idempotencyKey).toBe(first.idempotencyKey);
 });
 
+test('Pay names the newest order at the time that the button was pressed', async () => {
+  const { backend, listRequests } = await renderCheckout({ user: { lastOrderId: 'seen' } });
+  await pressButton('Pay ₩35,100');
+  await updateDocument(backend, `users/${USER_ID}`, { lastOrderId: 'unseen' });
+  await advanceTime(1000);
+
+  await enterPin(PIN);
+
+  expect(listRequests()).toMatchObject([{ lastOrderId: 'seen' }]);
+});
+
+test('ORDER_PENDING offers that order and does not claim that nothing was charged', async () => {
+  await renderCheckout({ refusal: new ShopError('ORDER_PENDING', { orderId: 'unseen' }) });
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+
+  expect(await screen.findByRole('button', { name: 'See the result' })).toBeOnTheScreen();
+  expect(screen.queryByText(/not been charged/)).toBeNull();
+});
+
 test('the PIN never reaches device storage', async () => {
   await renderCheckout();
   await pressButton('Pay ₩35,100');

@@ -37,6 +37,8 @@ export const orderLineSchema = object({
 export const payRequestSchema = object({
   idempotencyKey: idField.min(16, 'validation:invalid'),
   pin: pinField,
+  // The user's newest order when Pay was pressed, or null. An app that omits it skips that check.
+  lastOrderId: idField.notRequired(),
   lines: array(orderLineSchema).min(1).max(MAX_ORDER_LINES).required(),
   isFromCart: boolean().default(false),
   isGift: boolean().default(false),

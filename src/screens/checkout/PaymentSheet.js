@@ -44,6 +44,10 @@ function PaymentRefusal({ error, lines, onClose }) {
   const { formatError, localizeField } = useFormat();
   const stateProps = { icon: 'alert-circle-outline', tone: 'error', title: formatError(error) };
 
+  if (error.code === ErrorCode.ORDER_PENDING) {
+    const onPress = () => navigation.navigate('OrderResult', { orderId: error.details.orderId });
+    return <EmptyState {...stateProps} action={{ label: t('result.view'), onPress }} />;
+  }
   if (error.code !== ErrorCode.SOLD_OUT) {
     const action = { label: t('result.backToCheckout'), onPress: onClose };
     return <EmptyState {...stateProps} message={t('result.notCharged')} action={action} />;
