@@ -13,9 +13,10 @@ function describeIndex({ collectionGroup, queryScope, fields }) {
 
 const declaredIndexes = JSON.parse(readFileSync(INDEXES_URL, 'utf8')).indexes.map(describeIndex);
 
-// Search has only equality filters, which Firestore serves by merging single-field indexes.
+// The emulator reports a composite index for search, whose equality filters Firestore serves by
+// merging single-field indexes. queryIndexes.test.js checks that those exist.
 function isSearchIndex({ fields }) {
-  return fields.some((field) => field.fieldPath.startsWith('searchTokens.'));
+  return fields.every(({ fieldPath }) => /^(searchTokens\..+|status|__name__)$/.test(fieldPath));
 }
 
 /** Lists the indexes that a query on `projectId` needed and firestore.indexes.json lacks. */
