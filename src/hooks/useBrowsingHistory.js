@@ -7,7 +7,9 @@ import { getBrowsingHistorySource, saveBrowsingHistory } from '@/services/recomm
 import { useLiveQuery } from './useSourceQuery';
 import { useStoredValue } from './useStoredValue';
 
-const GUEST_HISTORY_KEY = 'personal:guestBrowsingHistory';
+export function useGuestBrowsingHistory() {
+  return useStoredValue('personal:guestBrowsingHistory', EMPTY_BROWSING_HISTORY);
+}
 
 /** `updateHistory(transformHistory)` saves the result of one of the domain's history functions. */
 export function useBrowsingHistory() {
@@ -16,12 +18,17 @@ export function useBrowsingHistory() {
   const { userId } = useSession();
   const source = userId ? getBrowsingHistorySource(userId) : null;
   const { data: storedHistory } = useLiveQuery(source);
-  const guestHistory = useStoredValue(GUEST_HISTORY_KEY, EMPTY_BROWSING_HISTORY);
+  const guestHistory = useGuestBrowsingHistory();
 
   async function updateStoredHistory(transformHistory) {
+    const queryOptions = buildLiveQueryOptions(source);
     // Waits for the server's copy, so an old cached one never undoes a change from another device.
-    const history = await queryClient.fetchQuery(buildLiveQueryOptions(source));
-    await saveBrowsingHistory(backend, userId, transformHistory(history ?? EMPTY_BROWSING_HISTORY));
+    await queryClient.fetchQuery(queryOptions);
+    // The cache changes at once, so a concurrent update builds on this one.
+    const history = queryClient.setQueryData(queryOptions.queryKey, (latestHistory) =>
+      transformHistory(latestHistory ?? EMPTY_BROWSING_HISTORY),
+    );
+    await saveBrowsingHistory(backend, userId, history);
   }
 
   if (userId) {

@@ -1,15 +1,17 @@
 import { listRecentlyViewedIds } from '@showcart/domain';
-import { useSession } from '@/context/SessionContext';
 import { useBrowsingHistory } from './useBrowsingHistory';
 import { useProducts } from './useCatalogue';
 
-/** A shopper's summaries come with their list, as `listedProducts`. A guest reads each product. */
+/**
+ * A shopper's summaries come with their list, as `listedProducts`. Any other product is read on its
+ * own: a guest's, or one viewed since the list was built.
+ */
 export function useRecentlyViewed(listedProducts) {
-  const { userId } = useSession();
   const productIds = listRecentlyViewedIds(useBrowsingHistory().history);
-  const { values: guestProducts } = useProducts(userId ? [] : productIds);
-  const products = userId
-    ? productIds.map((productId) => listedProducts.find(({ id }) => id === productId))
-    : guestProducts;
-  return products.filter(Boolean);
+  const listedIds = listedProducts.map(({ id }) => id);
+  const { values: unlistedProducts } = useProducts(
+    productIds.filter((id) => !listedIds.includes(id)),
+  );
+  const products = [...listedProducts, ...unlistedProducts.filter(Boolean)];
+  return productIds.map((productId) => products.find(({ id }) => id === productId)).filter(Boolean);
 }

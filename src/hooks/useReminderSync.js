@@ -1,6 +1,11 @@
 // Keeps the reminder documents in step with the schedule, and the device in step with both.
 // A step that fails runs again at the next slot boundary or change to the schedule.
-import { findSlotOffer, formatClockTime, reconcileReminders } from '@showcart/domain';
+import {
+  findSlotOffer,
+  formatClockTime,
+  isPurchasable,
+  reconcileReminders,
+} from '@showcart/domain';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAdapters } from '@/context/AdaptersContext';
@@ -51,9 +56,9 @@ function buildNotificationContent({ slot, product }, t, { localizeField, formatW
   return {
     title: localizeField(product, 'name'),
     body:
-      livePrice === null
-        ? t('notification.body', { time })
-        : t('notification.bodyWithPrice', { time, price: formatWon(livePrice) }),
+      livePrice !== null && isPurchasable(product)
+        ? t('notification.bodyWithPrice', { time, price: formatWon(livePrice) })
+        : t('notification.body', { time }),
     productId: product.id,
   };
 }

@@ -13,6 +13,7 @@ import {
   MAX_HIDDEN_COUNT,
   MAX_VIEW_COUNT,
   mergeProductUpdates,
+  mergeViews,
   orderEntries,
 } from '@showcart/domain';
 import { range } from 'es-toolkit';
@@ -110,3 +111,21 @@ for (const [description, fields] of Object.entries(ACTIVITIES)) {
     assert.equal(isRecommendationOutdated(null, { ...NEW_SHOPPER, ...fields }), true);
   });
 }
+
+const GUEST_HISTORY = addView(EMPTY_BROWSING_HISTORY, 'lamp', NOW);
+
+test("a guest's views merge in time order", () => {
+  const history = addView(addView(EMPTY_BROWSING_HISTORY, 'sofa', NOW - 1), 'tent', NOW + 1);
+
+  assert.deepEqual(mergeViews(history, GUEST_HISTORY).viewedProductIds, ['tent', 'lamp', 'sofa']);
+});
+
+test('merging the same views again changes nothing', () => {
+  assert.deepEqual(mergeViews(GUEST_HISTORY, GUEST_HISTORY), GUEST_HISTORY);
+});
+
+test("a guest's views from before Clear my history are not merged", () => {
+  const history = clearBrowsingHistory(EMPTY_BROWSING_HISTORY, NOW + 1);
+
+  assert.deepEqual(mergeViews(history, GUEST_HISTORY), history);
+});

@@ -1,7 +1,8 @@
 // Cold starts without a network, through the real network adapter.
 import NetInfo from '@react-native-community/netinfo';
 import { SECOND_MS } from '@showcart/domain';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor, within } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { USER_ID } from './support/documents';
 import { advanceTime, renderApp } from './support/renderApp';
 import {
@@ -29,6 +30,14 @@ function setConnected(isConnected) {
   return act(async () => listener({ isConnected }));
 }
 
+function renderOffline(options) {
+  NetInfo.addEventListener.mockImplementation((listener) => {
+    listener({ isConnected: false });
+    return () => {};
+  });
+  return renderApp(options);
+}
+
 /** Uses the app online, closes it, and starts it again with no network. */
 async function restartOffline({ slotsOnServer = [], ...options }) {
   await renderApp({
@@ -40,11 +49,7 @@ async function restartOffline({ slotsOnServer = [], ...options }) {
   await advanceTime(SECOND_MS);
   screen.unmount();
 
-  NetInfo.addEventListener.mockImplementation((listener) => {
-    listener({ isConnected: false });
-    return () => {};
-  });
-  await renderApp({
+  await renderOffline({
     documents: buildScheduleDocuments(slotsOnServer),
     userId: USER_ID,
     ...options,
@@ -110,4 +115,28 @@ test('when the network returns, the bar goes and changes arrive', async () => {
 
   expect(await screen.findByText('₩35,000')).toBeOnTheScreen();
   await waitFor(() => expect(screen.queryByText('Offline')).toBeNull());
+});
+
+test('a product viewed just before going offline is under Recently viewed', async () => {
+  await restartOffline({});
+
+  expect(await screen.findByLabelText('Recently viewed')).toHaveTextContent(/Dome pendant lamp/);
+});
+
+test('on a first start offline, Home says once that there is no connection', async () => {
+  await renderOffline();
+
+  expect(await screen.findAllByText('No connection')).toHaveLength(1);
+});
+
+test('a photo that failed offline is requested again when the network returns', async () => {
+  await restartOffline({ slotsOnServer: SLOTS });
+  const getPhoto = () => within(screen.getByLabelText('Recently viewed')).UNSAFE_getByType(Image);
+  await screen.findByLabelText('Recently viewed');
+  fireEvent(getPhoto(), 'error', { error: 'The network is unreachable' });
+  const failedPhoto = getPhoto();
+
+  await setConnected(true);
+
+  expect(getPhoto() === failedPhoto).toBe(false);
 });

@@ -6,6 +6,7 @@ import {
   toProductSummary,
 } from '@showcart/domain';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { readStoredValue, writeStoredValue } from '@/services/deviceStorage';
 import { NOW, USER, USER_ID } from './support/documents';
 import { pressButton } from './support/purchase';
 import {
@@ -16,9 +17,10 @@ import {
   LISTED_SHOPPER_DOCUMENTS,
   NEW_SHOPPER_DOCUMENTS,
 } from './support/recommendationDocuments';
-import { renderApp } from './support/renderApp';
+import { renderApp, signInWithCode } from './support/renderApp';
 
 const FOR_YOU = 'Recommended for you';
+const GUEST_HISTORY_KEY = 'personal:guestBrowsingHistory';
 const USER_PATH = `users/${USER_ID}`;
 const SIGN_UP_DOCUMENTS = {
   ...NEW_SHOPPER_DOCUMENTS,
@@ -72,6 +74,14 @@ test('a skipped survey is not offered again', async () => {
   expect(backend.getDocument(USER_PATH).isSurveyOffered).toBe(true);
 });
 
+test('a shop without categories offers no survey', async () => {
+  await renderShopper({ ...SIGN_UP_DOCUMENTS, 'storefront/categories': { items: [] } });
+
+  await screen.findByText('Good evening, Mina');
+
+  expect(screen.queryAllByText('What do you like?').length).toBe(0);
+});
+
 test('the survey opens with the saved answers', async () => {
   const user = { ...USER, preferredCategories: ['garden'] };
 
@@ -120,6 +130,18 @@ test("a guest's view appears under Recently viewed", async () => {
   await pressButton('Back');
 
   await expectRail('Recently viewed', ['Orchid']);
+});
+
+test("a guest's views join their account at sign-in", async () => {
+  const guestHistory = addView(EMPTY_BROWSING_HISTORY, 'sofa', NOW - 1);
+  await writeStoredValue(GUEST_HISTORY_KEY, guestHistory);
+  const backend = await renderApp({ documents: NEW_SHOPPER_DOCUMENTS, route: ORCHID_ROUTE });
+
+  await pressButton('Add to wish list');
+  await signInWithCode();
+
+  await waitFor(async () => expect(await readStoredValue(GUEST_HISTORY_KEY)).toBeNull());
+  expect(backend.getDocument(HISTORY_PATH).viewedProductIds).toEqual(['orchid', 'sofa']);
 });
 
 test('Not interested removes a product, and Undo restores it', async () => {

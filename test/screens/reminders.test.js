@@ -274,3 +274,9 @@ test('closing the app leaves the notifications scheduled', async () => {
 
   expect(listPendingRequests()).toHaveLength(1);
 });
+
+test("a sold-out product's notification promises no price", async () => {
+  await renderWithReminders({ slots: [{ ...NEXT_SHOW, productId: 'stool' }] });
+
+  await waitFor(() => expect(listPendingRequests()[0].content.body).toBe('On air at 21:00.'));
+});

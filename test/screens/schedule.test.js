@@ -166,10 +166,18 @@ test('search finds a show of another day by its name in either language', async 
   expect(screen.getByText('1 show')).toBeOnTheScreen();
 });
 
-test('a search without a match offers the shop', async () => {
+test('search finds a show while its last syllable is half typed', async () => {
+  await searchSchedule([LIVE_SHOW, NEXT_SHOW], '테');
+
+  expect(await screen.findByText('1 show')).toBeOnTheScreen();
+});
+
+test('a search without a match continues in the shop with the same text', async () => {
   await searchSchedule([LIVE_SHOW], 'kayak');
 
-  expect(await screen.findByLabelText('Search the shop')).toBeOnTheScreen();
+  fireEvent.press(await screen.findByLabelText('Search the shop'));
+
+  expect(await screen.findByText('No products match “kayak”')).toBeOnTheScreen();
 });
 
 test("Watch plays the slot's video muted", async () => {
@@ -209,4 +217,11 @@ test('a product lists its airings, the upcoming one with Remind me', async () =>
 
   expect((await findShow('Today 21:00–22:00')).getByLabelText('Remind me')).toBeOnTheScreen();
   expect((await findShow('Tue 4 Jan 10:00–11:00')).queryByLabelText('Remind me')).toBeNull();
+});
+
+test("a sold-out product's airings promise no on-air price", async () => {
+  const documents = buildScheduleDocuments([{ ...NEXT_SHOW, productId: 'stool' }]);
+  await renderApp({ documents, route: ['Product', { productId: 'stool' }] });
+
+  expect(await screen.findByLabelText('Today 21:00–22:00')).not.toHaveTextContent(/₩/);
 });

@@ -193,6 +193,12 @@ test('search names the text that matched nothing', async () => {
   expect(await screen.findByText('No products match “piano”')).toBeOnTheScreen();
 });
 
+test('with no categories or recent searches, search says what to type', async () => {
+  await renderApp({ route: ['Search'] });
+
+  expect(await screen.findByText('What are you looking for?')).toBeOnTheScreen();
+});
+
 test('a recent search runs again', async () => {
   await openScreen(['Search']);
   await submitSearch('aloe');

@@ -30,6 +30,16 @@ export function addView(history, productId, now) {
   };
 }
 
+/** Adds the views of `guestHistory` made since `history` was cleared. Repeating it changes nothing. */
+export function mergeViews(history, guestHistory) {
+  const guestViews = listViews(guestHistory).filter(({ at }) => at > (history.clearedAt ?? 0));
+  const views = [...listViews(history), ...guestViews].sort(
+    (first, second) => first.at - second.at,
+  );
+  const emptyHistory = { ...history, viewedProductIds: [], viewTimes: [] };
+  return views.reduce((merged, { productId, at }) => addView(merged, productId, at), emptyHistory);
+}
+
 export function removeHiddenProduct(history, productId) {
   const hiddenProductIds = history.hiddenProductIds.filter((hiddenId) => hiddenId !== productId);
   return { ...history, hiddenProductIds };

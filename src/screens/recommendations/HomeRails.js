@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QueryState } from '@/components';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRecentlyViewed } from '@/hooks/useRecentlyViewed';
 import { useRecommendations } from '@/hooks/useRecommendations';
 import { ClearHistorySheet } from './ClearHistorySheet';
@@ -60,6 +61,9 @@ function RecentlyViewedRail({ listedProducts }) {
 
 export function HomeRails() {
   const query = useRecommendations();
+  const isOnline = useIsOnline();
+  // The banner and the Offline bar already say that there is no connection.
+  if (!isOnline && !query.data) return null;
   return (
     <>
       <SurveyOfferCard />

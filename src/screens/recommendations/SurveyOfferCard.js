@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ListRow, Row } from '@/components';
 import { useSession } from '@/context/SessionContext';
+import { useCategories } from '@/hooks/useCatalogue';
 import { useSkipSurvey } from '@/hooks/usePreferences';
 
 /** Offers the survey to a new shopper until they answer or skip it. */
@@ -9,9 +10,10 @@ export function SurveyOfferCard() {
   const { t } = useTranslation('recommendations');
   const navigation = useNavigation();
   const { user } = useSession();
+  const categories = useCategories();
   const skipSurvey = useSkipSurvey();
 
-  if (!user || user.isSurveyOffered) return null;
+  if (!user || user.isSurveyOffered || categories.length === 0) return null;
   return (
     <Card>
       <ListRow icon="sparkles" title={t('survey.question')} subtitle={t('survey.offer')} />

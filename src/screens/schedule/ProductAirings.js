@@ -1,5 +1,11 @@
 // Product detail's list of the shows that feature the product.
-import { findSlotOffer, formatTimeRange, getSlotState, listProductSlots } from '@showcart/domain';
+import {
+  findSlotOffer,
+  formatTimeRange,
+  getSlotState,
+  isPurchasable,
+  listProductSlots,
+} from '@showcart/domain';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -24,7 +30,7 @@ function AiringRow({ slot, product }) {
     <Row role="group" aria-label={airTime} isWrapping>
       <View style={styles.details}>
         <AppText variant="bodyStrong">{airTime}</AppText>
-        {isUpcoming && livePrice !== null ? (
+        {isUpcoming && livePrice !== null && isPurchasable(product) ? (
           <AppText variant="captionStrong" color="onAir">
             {t('onAirPrice', { price: formatWon(livePrice) })}
           </AppText>

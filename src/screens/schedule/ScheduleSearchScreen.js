@@ -1,7 +1,7 @@
 // Searches the whole window by product name. It reads nothing, so it works offline.
 import {
+  filterByName,
   listMatchingAirings,
-  matchesProductName,
   SCHEDULE_FUTURE_DAYS,
   SCHEDULE_PAST_DAYS,
 } from '@showcart/domain';
@@ -26,13 +26,11 @@ function SearchResults({ queryText, onSearchShop }) {
   const { t } = useTranslation('schedule');
   const { slots, productsById } = useSchedule();
   const listRef = useRef(null);
-  const airings = useMemo(
-    () =>
-      listMatchingAirings(slots, (productId) =>
-        matchesProductName(productsById.get(productId), queryText),
-      ),
-    [productsById, queryText, slots],
-  );
+  const airings = useMemo(() => {
+    const products = filterByName([...productsById.values()], queryText);
+    const productIds = new Set(products.map(({ id }) => id));
+    return listMatchingAirings(slots, (productId) => productIds.has(productId));
+  }, [productsById, queryText, slots]);
 
   useEffect(() => {
     listRef.current?.scrollToTop({ animated: false });
@@ -91,7 +89,7 @@ export function ScheduleSearchScreen({ navigation }) {
           {() => (
             <SearchResults
               queryText={queryText}
-              onSearchShop={() => navigation.navigate('Search')}
+              onSearchShop={() => navigation.navigate('Search', { text: queryText })}
             />
           )}
         </QueryState>

@@ -2,17 +2,38 @@ import { buildSearchFilters } from '@showcart/domain';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
-import { Screen, ScreenHeader, SearchField, SectionHeader } from '@/components';
+import { EmptyState, Screen, ScreenHeader, SearchField, SectionHeader } from '@/components';
 import { useCategories } from '@/hooks/useCatalogue';
 import { useRecentSearches, useSearchInput } from '@/hooks/useSearch';
 import { CategoryLinks } from './CategoryLinks';
 import { RecentSearches } from './RecentSearches';
 import { SearchResults } from './SearchResults';
 
-export function SearchScreen({ navigation }) {
+function SearchSuggestions({ onSelect }) {
   const { t } = useTranslation('shop');
   const categories = useCategories();
-  const { inputText, queryText, setInputText, submitText } = useSearchInput();
+  const { searches } = useRecentSearches();
+  if (categories.length === 0 && searches.length === 0) {
+    return (
+      <EmptyState
+        icon="search"
+        title={t('search.promptTitle')}
+        message={t('search.promptMessage')}
+      />
+    );
+  }
+  return (
+    <>
+      <RecentSearches onSelect={onSelect} />
+      {categories.length > 0 && <SectionHeader title={t('search.browse')} />}
+      <CategoryLinks categories={categories} />
+    </>
+  );
+}
+
+export function SearchScreen({ navigation, route }) {
+  const { t } = useTranslation('shop');
+  const { inputText, queryText, setInputText, submitText } = useSearchInput(route.params?.text);
   const { addSearch } = useRecentSearches();
   const hasQuery = buildSearchFilters(queryText).length > 0;
 
@@ -43,11 +64,7 @@ export function SearchScreen({ navigation }) {
       {hasQuery ? (
         <SearchResults key={queryText} queryText={queryText} />
       ) : (
-        <>
-          <RecentSearches onSelect={submitSearch} />
-          {categories.length > 0 && <SectionHeader title={t('search.browse')} />}
-          <CategoryLinks categories={categories} />
-        </>
+        <SearchSuggestions onSelect={submitSearch} />
       )}
     </Screen>
   );
