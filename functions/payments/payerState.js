@@ -29,7 +29,7 @@ function assertNoUnseenOrder({ openOrderId, lastOrderId = null }, request) {
 
 function assertCanCreateOrder({ user, card, coupon }, request) {
   assertNoUnseenOrder(user, request);
-  if (!card) throw new ShopError(ErrorCode.NOT_FOUND, { collection: 'paymentMethods' });
+  if (!card) throw new ShopError(ErrorCode.NOT_FOUND, { reason: 'card' });
   if (request.couponId && coupon?.state !== 'owned') {
     throw new ShopError(ErrorCode.COUPON_NOT_APPLICABLE, { reason: 'notOwned' });
   }

@@ -5,20 +5,20 @@ import { useAdapters } from '@/context/AdaptersContext';
 import { payOrder } from '@/services/payments';
 import { useAction } from './useAction';
 
-const PRICE_DEPENDENT_CHOICES = ['couponId', 'instalmentMonths'];
+const PRICE_DEPENDENT_CHOICES = ['couponId', 'paymentMethodId', 'instalmentMonths'];
 
 function haveSameAmounts(first, second) {
   return first.expectedTotal === second.expectedTotal && first.pointsUsed === second.pointsUsed;
 }
 
 /**
- * `request` and `breakdown` follow the live price, but only an agreed request is ever sent. When
+ * `request` and `quote` follow the live price, but only an agreed request is ever sent. When
  * the price moves, here or on the server, `changedBreakdown` is set until `acceptChange` is called.
  */
-export function usePayment({ request, breakdown }) {
+export function usePayment({ request, quote: { breakdown, paymentMethod } }) {
   const { backend } = useAdapters();
   // `quoted` is the app's own price at the time of agreement. It differs if the server's was agreed.
-  const [agreement, setAgreement] = useState({ agreed: request, quoted: request });
+  const [agreement, setAgreement] = useState({ agreed: request, quoted: request, paymentMethod });
   const [orderId, setOrderId] = useState(null);
 
   const payment = useAction(
@@ -43,12 +43,16 @@ export function usePayment({ request, breakdown }) {
 
   function acceptChange() {
     const { total: expectedTotal, pointsUsed } = changedBreakdown;
-    setAgreement({ agreed: { ...request, expectedTotal, pointsUsed }, quoted: request });
+    // The price change does not show these, so accepting it must not change them.
+    const { recipient, deliveryNote, lastOrderId } = agreement.agreed;
+    const agreed = { ...request, recipient, deliveryNote, lastOrderId, expectedTotal, pointsUsed };
+    setAgreement({ agreed, quoted: request, paymentMethod });
     payment.clearError();
   }
 
   return {
     agreedTotal: agreement.agreed.expectedTotal,
+    agreedPaymentMethod: agreement.paymentMethod,
     changedBreakdown,
     changedChoices: PRICE_DEPENDENT_CHOICES.filter(
       (name) => request[name] !== agreement.agreed[name],

@@ -125,7 +125,7 @@ test('a card that is removed during the PIN check gets no order', async (testCon
   const shop = await createPaymentShop(testContext);
   const context = interceptCommit(shop.server, PAY_COMMITS.order, () => removeFirstCard(shop));
 
-  await assert.rejects(shop.pay({}, context), { code: 'NOT_FOUND' });
+  await assert.rejects(shop.pay({}, context), { code: 'NOT_FOUND', details: { reason: 'card' } });
   assert.deepEqual(await shop.listPath('orders'), []);
 });
 

@@ -6,17 +6,32 @@ import { enterPin, pressButton, updateDocument } from './support/purchase';
 import { advanceTime, renderApp } from './support/renderApp';
 
 const PIN = '482913';
+const CARDS_PATH = `users/${USER_ID}/paymentMethods`;
+const ADDRESSES_PATH = `users/${USER_ID}/addresses`;
+const SECOND_CARD_AND_ADDRESS = {
+  [`${CARDS_PATH}/second`]: { issuer: 'kb', last4: '7305', isDefault: false, createdAt: NOW + 1 },
+  [`${ADDRESSES_PATH}/second`]: {
+    ...SHOPPER_DOCUMENTS[`${ADDRESSES_PATH}/home`],
+    name: 'Joon Park',
+  },
+};
 
-async function renderCheckout({ user, refusal = new ShopError('TIMEOUT') } = {}) {
+async function renderCheckout({ user, documents, refusal = new ShopError('TIMEOUT') } = {}) {
   const verifyPinAndPay = jest.fn().mockRejectedValue(refusal);
   const backend = await renderApp({
     userId: USER_ID,
-    documents: { ...SHOPPER_DOCUMENTS, [`users/${USER_ID}`]: { ...USER, ...user } },
+    documents: { ...SHOPPER_DOCUMENTS, ...documents, [`users/${USER_ID}`]: { ...USER, ...user } },
     callables: { verifyPinAndPay },
     route: ['Checkout', { lines: 'lamp:1' }],
   });
   const listRequests = () => verifyPinAndPay.mock.calls.map(([request]) => request);
   return { backend, listRequests };
+}
+
+async function makeSecondCardDefault(backend) {
+  await updateDocument(backend, `${CARDS_PATH}/card`, { isDefault: false });
+  await updateDocument(backend, `${CARDS_PATH}/second`, { isDefault: true });
+  await advanceTime(1000);
 }
 
 function readKeypadOrder() {
@@ -84,6 +99,39 @@ test("after PRICE_CHANGED, the server's total is sent once the shopper accepts i
   await enterPin(PIN);
 
   expect(listRequests().map((request) => request.expectedTotal)).toEqual([35_100, 44_100]);
+});
+
+test('the PIN pad names the card that is charged after the default changes elsewhere', async () => {
+  const { backend, listRequests } = await renderCheckout({ documents: SECOND_CARD_AND_ADDRESS });
+  await pressButton('Pay ₩35,100');
+
+  await makeSecondCardDefault(backend);
+  await enterPin(PIN);
+
+  expect(screen.getByText('₩35,100 · Shinhan •••• 4821')).toBeOnTheScreen();
+  expect(listRequests()).toMatchObject([{ paymentMethodId: 'card' }]);
+});
+
+test('a price change says so if accepting it changes the card', async () => {
+  const { backend } = await renderCheckout({ documents: SECOND_CARD_AND_ADDRESS });
+  await pressButton('Pay ₩35,100');
+  await makeSecondCardDefault(backend);
+
+  await advanceTime(MINUTE_MS);
+
+  expect(screen.getByText('The card for this order has changed too.')).toBeOnTheScreen();
+});
+
+test('accepting a price change keeps the recipient that the shopper saw', async () => {
+  const { backend, listRequests } = await renderCheckout({ documents: SECOND_CARD_AND_ADDRESS });
+  await pressButton('Pay ₩35,100');
+  await updateDocument(backend, `users/${USER_ID}`, { defaultAddressId: 'second' });
+  await advanceTime(MINUTE_MS);
+
+  await pressButton('Continue with ₩44,100');
+  await enterPin(PIN);
+
+  expect(listRequests()).toMatchObject([{ recipient: { name: 'Mina Han' } }]);
 });
 
 test('a timeout says that the payment is being checked, not that it failed', async () => {

@@ -65,19 +65,19 @@ function PaymentRefusal({ error, lines, onClose }) {
   );
 }
 
-function PaymentPinEntry({ payment, checkout, onClose }) {
+function PaymentPinEntry({ payment, lines, onClose }) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
   const { formatCard, formatWon } = useFormat();
 
   if (payment.error && !PIN_PAD_ERROR_CODES.includes(payment.error.code)) {
-    return <PaymentRefusal error={payment.error} lines={checkout.lines} onClose={onClose} />;
+    return <PaymentRefusal error={payment.error} lines={lines} onClose={onClose} />;
   }
   return (
     <>
       <PinEntry
         title={t('enterPin')}
-        subtitle={`${formatWon(payment.agreedTotal)} · ${formatCard(checkout.quote.paymentMethod)}`}
+        subtitle={`${formatWon(payment.agreedTotal)} · ${formatCard(payment.agreedPaymentMethod)}`}
         error={payment.error}
         isPending={payment.isPending}
         onComplete={payment.submitPin}
@@ -96,8 +96,7 @@ function PaymentPinEntry({ payment, checkout, onClose }) {
 export function PaymentSheet({ checkout, onClose }) {
   const { t } = useTranslation('checkout');
   const navigation = useNavigation();
-  const { breakdown } = checkout.quote;
-  const payment = usePayment({ request: buildPayRequest(checkout), breakdown });
+  const payment = usePayment({ request: buildPayRequest(checkout), quote: checkout.quote });
   const { orderId, changedBreakdown } = payment;
 
   useEffect(() => {
@@ -117,7 +116,7 @@ export function PaymentSheet({ checkout, onClose }) {
           <Button variant="plain" label={t('common:cancel')} onPress={onClose} />
         </>
       ) : (
-        <PaymentPinEntry payment={payment} checkout={checkout} onClose={onClose} />
+        <PaymentPinEntry payment={payment} lines={checkout.lines} onClose={onClose} />
       )}
     </Sheet>
   );
