@@ -2,7 +2,7 @@
 import { getPinState } from '@showcart/domain';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useSession } from '@/context/SessionContext';
-import { setPin } from '@/services/paymentMethods';
+import { setPin, verifyCurrentPin } from '@/services/paymentMethods';
 import { useAction } from './useAction';
 import { useBoundaryTime } from './useTime';
 
@@ -11,6 +11,17 @@ export function usePinState() {
   const pinStatus = useSession().user?.pinStatus;
   const now = useBoundaryTime(pinStatus?.lockedUntil ? [pinStatus.lockedUntil] : []);
   return getPinState(pinStatus, now);
+}
+
+export function useCurrentPinVerification(onVerified) {
+  const { backend } = useAdapters();
+  return useAction(
+    async (currentPin) => {
+      await verifyCurrentPin(backend, currentPin);
+      onVerified({ currentPin });
+    },
+    { isErrorInline: true },
+  );
 }
 
 export function useSetPin(onSaved) {

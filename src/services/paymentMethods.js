@@ -26,6 +26,10 @@ export function removeCard(backend, paymentMethodId) {
   return backend.callFunction('removeCard', { paymentMethodId });
 }
 
+export function verifyCurrentPin(backend, currentPin) {
+  return backend.callFunction('verifyCurrentPin', { currentPin });
+}
+
 /** Replacing a PIN without `currentPin` needs a re-sign-in. */
 export function setPin(backend, { pin, currentPin }) {
   return backend.callFunction('setPin', currentPin ? { pin, currentPin } : { pin });

@@ -24,16 +24,26 @@ async function renderCardForm(registerCard) {
 
 test('changing the PIN sends the current and the new one', async () => {
   const setPin = jest.fn();
-  await renderRoute('Pin', { setPin });
+  await renderRoute('Pin', { setPin, verifyCurrentPin: jest.fn() });
 
   for (const pin of ['482913', '051729', '051729']) await enterPin(pin);
 
   expect(setPin.mock.calls).toEqual([[{ currentPin: '482913', pin: '051729' }]]);
 });
 
+test('a wrong current PIN is reported before a new one is asked for', async () => {
+  const refusal = new ShopError('PIN_WRONG', { attemptsLeft: 4 });
+  await renderRoute('Pin', { verifyCurrentPin: jest.fn().mockRejectedValue(refusal) });
+
+  await enterPin('905172');
+
+  expect(await screen.findByText('Wrong PIN. 4 attempts left.')).toBeOnTheScreen();
+  expect(screen.getByText('Enter your current PIN')).toBeOnTheScreen();
+});
+
 test('a second entry that differs saves nothing', async () => {
   const setPin = jest.fn();
-  await renderRoute('Pin', { setPin });
+  await renderRoute('Pin', { setPin, verifyCurrentPin: jest.fn() });
 
   for (const pin of ['482913', '051729', '051728']) await enterPin(pin);
 

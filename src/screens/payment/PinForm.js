@@ -3,7 +3,7 @@ import { ErrorCode } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, Card, ErrorNotice } from '@/components';
-import { usePinState, useSetPin } from '@/hooks/usePin';
+import { useCurrentPinVerification, usePinState, useSetPin } from '@/hooks/usePin';
 import { showToast } from '@/services/toast';
 import { ReSignInForm } from '../auth/ReSignInForm';
 import { NewPinEntry } from './NewPinEntry';
@@ -25,6 +25,7 @@ export function PinForm({ startsWithReset = false, onSaved }) {
     showToast(t('pin.saved'));
     onSaved?.();
   });
+  const verification = useCurrentPinVerification(acceptProof);
 
   function acceptProof(nextProof) {
     save.clearError();
@@ -54,8 +55,9 @@ export function PinForm({ startsWithReset = false, onSaved }) {
     <Card>
       <PinEntry
         title={t('pin.currentTitle')}
-        error={save.error}
-        onComplete={(currentPin) => acceptProof({ currentPin })}
+        error={verification.error ?? save.error}
+        isPending={verification.isPending}
+        onComplete={verification.run}
       />
       <Button variant="plain" isCompact label={t('pin.forgot')} onPress={() => setIsReset(true)} />
     </Card>
