@@ -44,6 +44,11 @@ test('a recipient is cast to its clean form', () => {
   });
 });
 
+test('a postal code in full-width digits is cast to ASCII', () => {
+  const address = { ...RECIPIENT.address, postalCode: '０４００１' };
+  assert.equal(recipientSchema.validateSync({ ...RECIPIENT, address }).address.postalCode, '04001');
+});
+
 test('decomposed Hangul is stored composed, as the security rules count it', () => {
   const { name } = recipientSchema.validateSync({ ...RECIPIENT, name: '한민아'.normalize('NFD') });
   assert.equal(name, '한민아');

@@ -108,6 +108,18 @@ test('typed points may contain separators', () => {
   assert.deepEqual(createPointsSchema(5000).validateSync({ points: ' 1,200 ' }), { points: 1200 });
 });
 
+test('typed points may be full-width digits', () => {
+  assert.deepEqual(createPointsSchema(5000).validateSync({ points: '１，２００' }), {
+    points: 1200,
+  });
+});
+
+for (const points of ['1.000', '1e3', '0x10']) {
+  test(`typed points "${points}" are refused`, () => {
+    assert.equal(createPointsSchema(5000).isValidSync({ points }), false);
+  });
+}
+
 test('lines survive encoding for a route', () => {
   const lines = [
     { productId: 'a-1', optionId: 'b_2', quantity: 10 },

@@ -48,7 +48,7 @@ export const phoneField = string()
 
 export const postalAddressSchema = object({
   postalCode: string()
-    .transform((text) => text?.replace?.(/[\s-]/g, '') ?? text)
+    .transform((text) => text?.normalize?.('NFKC').replace(/[\s-]/g, '') ?? text)
     .required('validation:required')
     .matches(/^\d{5}$/, { message: 'validation:postalCode', excludeEmptyString: true }),
   line1: createTextField(1, 120),

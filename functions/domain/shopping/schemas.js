@@ -19,11 +19,17 @@ export const addressEntrySchema = object({
   deliveryNote: deliveryNoteField,
 });
 
-/** Accepts thousands separators and spaces. An empty field is 0 points. */
+// Number() alone would read "1.000" as 1 and "0x10" as 16.
+function parsePoints(text) {
+  const digits = String(text).normalize('NFKC').replace(/[,\s]/g, '');
+  return /^-?\d*$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Accepts commas, spaces and full-width digits. An empty field is 0 points. */
 export function createPointsSchema(maxPoints) {
   return object({
     points: createIntegerField(0, maxPoints)
-      .transform((value, text) => Number(String(text).replace(/[,\s]/g, '')))
+      .transform((value, text) => parsePoints(text))
       .default(0),
   });
 }
