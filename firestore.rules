@@ -22,8 +22,10 @@ service cloud.firestore {
       return request.resource.data.diff(resource.data).affectedKeys().hasOnly(fields);
     }
 
+    // Counts code points, as the forms do. size() counts an emoji as two.
     function isText(value, minLength, maxLength) {
-      return value is string && value.size() >= minLength && value.size() <= maxLength;
+      return value is string
+        && value.matches('(?s).{' + string(minLength) + ',' + string(maxLength) + '}');
     }
 
     function isInteger(value, min, max) {

@@ -112,6 +112,12 @@ test('a profile is updated only by its owner', async () => {
   await assertOnlyAllowed(['owner'], (db) => db.doc('users/owner').update(profile));
 });
 
+test('a text limit counts an emoji as one character', async () => {
+  const userRef = clients.owner.doc('users/owner');
+  await assertSucceeds(userRef.update({ name: '😀'.repeat(40) }));
+  await assertFails(userRef.update({ name: '😀'.repeat(41) }));
+});
+
 const REFUSED_USER_CHANGES = [
   { pointsBalance: 1_000_000 },
   { pointsPending: 1 },
