@@ -9,6 +9,8 @@ export {
   getScheduleDaySource,
 } from '../../src/services/catalogue.js';
 export { buildSignedUrlsQuery } from '../../src/services/media.js';
+export { watchOnlineState } from '../../src/services/onlineState.js';
 export { createQueryCache } from '../../src/services/queryCache.js';
 export { fetchServerStatus } from '../../src/services/serverStatus.js';
 export { darkColors, lightColors, shadows } from '../../src/theme/colors.js';
+export { ORDER_STATUS_TONES } from '../../src/theme/orderStatusTones.js';

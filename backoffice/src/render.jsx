@@ -6,11 +6,13 @@ import './theme/global.css';
 import './locales/index.js';
 import { MantineProvider } from '@mantine/core';
 import { Notifications } from '@mantine/notifications';
-import { QueryClientProvider } from '@tanstack/react-query';
+import { onlineManager, QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import { createBrowserRouter, RouterProvider } from 'react-router';
 import logoUrl from '../../assets/logo.svg';
+import { watchOnlineState } from './appModules.js';
 import { ServicesContext } from './hooks/useServices.js';
+import { network } from './services/network.js';
 import { MissingSettings } from './shell/MissingSettings.jsx';
 import { routes } from './shell/routes.js';
 import { resolveCssVariables, theme } from './theme/index.js';
@@ -23,7 +25,7 @@ function renderThemed(content) {
       defaultColorScheme="auto"
     >
       <link rel="icon" href={logoUrl} />
-      <Notifications position="bottom-center" limit={3} />
+      <Notifications position="bottom-center" containerWidth={320} limit={3} />
       {content}
     </MantineProvider>,
   );
@@ -31,6 +33,8 @@ function renderThemed(content) {
 
 /** `services` is the result of createServices. */
 export function renderBackOffice(services) {
+  const { backend } = services;
+  onlineManager.setEventListener((setOnline) => watchOnlineState({ backend, network }, setOnline));
   renderThemed(
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>

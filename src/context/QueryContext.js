@@ -3,35 +3,12 @@ import { focusManager, onlineManager, useIsRestoring } from '@tanstack/react-que
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client';
 import { createContext, useContext, useEffect, useState } from 'react';
 import { AppState } from 'react-native';
+import { watchOnlineState } from '@/services/onlineState';
 import { createQueryCache } from '@/services/queryCache';
 import { createPersistOptions } from '@/services/queryPersistence';
 import { useAdapters } from './AdaptersContext';
 
 const QueryContext = createContext(null);
-
-/** The app is online while the device has a network and Firestore's listeners are connected. */
-function watchOnlineState({ backend, network }, setOnline) {
-  let hasNetwork = true;
-  let isListenerConnected = true;
-  setOnline(true);
-  const unwatchNetwork = network.watchConnection((isConnected) => {
-    if (isConnected && !hasNetwork) backend.restartConnection();
-    hasNetwork = isConnected;
-    setOnline(hasNetwork && isListenerConnected);
-  });
-  const unwatchBackend = backend.watchConnection((isConnected) => {
-    isListenerConnected = isConnected;
-    setOnline(hasNetwork && isListenerConnected);
-  });
-  const unwatchFocus = focusManager.subscribe((isFocused) => {
-    if (isFocused && hasNetwork && !isListenerConnected) backend.restartConnection();
-  });
-  return () => {
-    unwatchFocus();
-    unwatchNetwork();
-    unwatchBackend();
-  };
-}
 
 function RestoreGate({ children }) {
   return useIsRestoring() ? null : children;

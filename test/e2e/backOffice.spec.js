@@ -69,6 +69,31 @@ test('an operator who signed in by code is shut out as soon as the role is revok
   await expectHeading(page, 'Sign in');
 });
 
+test('an unreachable database shows as offline although the browser is online', async ({
+  page,
+  server,
+}) => {
+  await openAsOperator(page, server, 'coupons');
+  await expect(page.getByText('No coupons yet')).toBeVisible();
+
+  await page.route(/google\.firestore/, (route) => route.abort());
+  await openOfficePage(page, 'Reviews');
+
+  await expect(page.getByText('No connection')).toBeVisible();
+});
+
+test('a copied day opens on the board', async ({ page, server }) => {
+  const { id: productId } = await createProduct(server);
+  await createSlots(server, [{ productId, startAt: getTime(12), endAt: getTime(13) }]);
+  await openAsOperator(page, server, `schedule?day=${DAY_KEY}`);
+
+  await getButton(page, 'Copy a day').click();
+  await getField(page, 'Copy to').fill('2090-01-18');
+  await saveForm(page, 'Copy');
+
+  await expect(page.getByRole('group', { name: 'Wed 18 Jan' })).toContainText('Linen armchair');
+});
+
 test('a slot is moved and extended by dragging', async ({ page, server }) => {
   const { id: productId } = await createProduct(server);
   await createSlots(server, [{ productId, startAt: getTime(12), endAt: getTime(13) }]);
@@ -124,6 +149,36 @@ test('a stale product edit is refused and its text is not lost', async ({ page, 
   await page.keyboard.press('Escape');
   await getButton(page, 'Keep editing').click();
   await expect(getField(page, 'Name')).toHaveValue('Wool armchair');
+});
+
+test("a product's options are saved in their new order", async ({ page, server }) => {
+  await createProduct(server);
+  await openAsOperator(page, server, 'products');
+  await getButton(page, 'Edit Linen armchair').click();
+  for (const label of ['Large', 'Small']) {
+    await getButton(page, 'Add an option').click();
+    await getField(page, 'Label').last().fill(label);
+  }
+
+  await getButton(page, 'Move up').click();
+  await saveForm(page);
+
+  const [{ options }] = await readCollection(server, 'products');
+  expect(options.map((option) => option.label)).toEqual(['Small', 'Large']);
+});
+
+test('an image address that was typed but not added is saved', async ({ page, server }) => {
+  const { images } = await createProduct(server);
+  const imageUrl = `${images[0]}?copy`;
+  await openAsOperator(page, server, 'products');
+  await getButton(page, 'Edit Linen armchair').click();
+
+  await getField(page, 'Image address').fill(imageUrl);
+  await saveForm(page);
+
+  expect(await readCollection(server, 'products')).toMatchObject([
+    { images: [...images, imageUrl] },
+  ]);
 });
 
 test('stock is added to a product on the second page', async ({ page, server }) => {

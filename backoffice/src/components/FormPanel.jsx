@@ -24,7 +24,7 @@ export function FormPanel({
   const { t } = useTranslation();
   const formId = useId();
   const [isCloseRequested, closeRequest] = useDisclosure();
-  const blocker = useBlocker(form.dirty);
+  const blocker = useBlocker(form.dirty && !form.isSubmitting);
   const isConfirming = isCloseRequested || blocker.state === 'blocked';
 
   useWindowEvent('beforeunload', (event) => {

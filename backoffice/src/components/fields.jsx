@@ -22,7 +22,7 @@ export function TextField({ form, name, isMultiline = false, ...inputProps }) {
   );
 }
 
-/** The form value is a number, or null while the input is empty. */
+/** The form value is a number, or null while the input is empty. Typing replaces a 0. */
 export function NumberField({ form, name, ...inputProps }) {
   const field = useFieldProps(form, name);
   return (
@@ -33,6 +33,7 @@ export function NumberField({ form, name, ...inputProps }) {
       thousandSeparator=","
       allowNegative={false}
       hideControls
+      onFocus={({ target }) => field.value === 0 && target.select()}
       {...inputProps}
     />
   );

@@ -9,7 +9,7 @@ import { POLLED_QUERY_KEY } from './useSourceQuery.js';
 
 /**
  * `run(input)` never rejects: a failure becomes `error` (a ShopError) and a toast. Pass
- * `isErrorInline` where the page shows `error` itself. `onSuccess` receives the result.
+ * `isErrorInline` where the page shows `error` itself. `onSuccess` gets `(result, input)`.
  */
 export function useAction(performAction, { successMessage, onSuccess, isErrorInline } = {}) {
   const queryClient = useQueryClient();
@@ -21,9 +21,9 @@ export function useAction(performAction, { successMessage, onSuccess, isErrorInl
       if (!onlineManager.isOnline()) throw new ShopError(ErrorCode.OFFLINE);
       return performAction(input);
     },
-    onSuccess: (result) => {
+    onSuccess: (result, input) => {
       if (successMessage) showToast(successMessage);
-      onSuccess?.(result);
+      onSuccess?.(result, input);
     },
     onError: (error) => {
       if (!isErrorInline) showToast(formatError(error), 'error');

@@ -7,12 +7,15 @@ import { useOperatorAction } from './useAction.js';
  * A form that submits to operator action `actionName`. Returns the props of a FormPanel.
  * `createValues` runs once, so the form keeps the revision at which editing began.
  */
-export function useActionForm({ actionName, schema, createValues, onClose }) {
+export function useActionForm({ actionName, schema, createValues, onSaved, onClose }) {
   const { t } = useTranslation('shell');
   const [initialValues] = useState(createValues);
   const action = useOperatorAction(actionName, {
     successMessage: t('saved'),
-    onSuccess: onClose,
+    onSuccess: (result, values) => {
+      onSaved?.(values);
+      onClose();
+    },
     isErrorInline: true,
   });
   const form = useForm({ schema, initialValues, onSubmit: action.run });

@@ -8,14 +8,15 @@ import { useServices } from './useServices.js';
 
 const DEFAULT_STATUS = { clockOffsetMs: 0, isMediaEnabled: false };
 
+/** `isFetched` is true once the first request has succeeded or failed. */
 export function useServerStatus() {
   const { backend } = useServices();
-  const { data = DEFAULT_STATUS } = useQuery({
+  const { data = DEFAULT_STATUS, isFetched } = useQuery({
     queryKey: ['serverStatus'],
     queryFn: () => fetchServerStatus(backend),
     staleTime: 10 * MINUTE_MS,
   });
-  return data;
+  return { ...data, isFetched };
 }
 
 /** Returns the server's time, floored to `resolutionMs`, and renders again when that changes. */

@@ -38,11 +38,12 @@
     position: relative;
     flex-direction: column;
     justify-content: center;
-    gap: 0;
+    gap: 0.125rem;
     min-height: clamp(3rem, 6.5dvh, 3.75rem);
-    padding: 0.25rem 0 0;
+    padding: 0.25rem 0.5rem;
     font-size: 0.75rem;
-    white-space: nowrap;
+    line-height: 1.15;
+    text-align: center;
   }
 
   .link .badge {

@@ -3,6 +3,7 @@ import { Button } from '@mantine/core';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../appModules.js';
+import { useServerStatus } from '../hooks/useServerStatus.js';
 import { useServices } from '../hooks/useServices.js';
 import { useLiveQuery } from '../hooks/useSourceQuery.js';
 import { CrashPage } from './CrashPage.jsx';
@@ -26,25 +27,30 @@ function useUserId() {
   return userId;
 }
 
-export function RoleGate() {
+function SignedInGate({ userId }) {
   const { t } = useTranslation('shell');
   const { authService } = useServices();
-  const userId = useUserId();
   const isOnline = useIsOnline();
-  const { data: operator, error } = useLiveQuery(
-    userId ? { document: `operators/${userId}` } : null,
-  );
+  const { data: operator, error } = useLiveQuery({ document: `operators/${userId}` });
+  // No page opens before the server's clock is known, since the computer's may be wrong.
+  const { isFetched: hasClock } = useServerStatus();
+  const isLoading = operator === undefined || !hasClock;
 
-  if (userId === null) return <SignInPage />;
   if (error) return <CrashPage />;
-  if (operator === undefined && !isOnline) {
+  if (isLoading && !isOnline) {
     return <EntryCard title={t('common:offline.title')} message={t('common:offline.message')} />;
   }
-  if (operator === undefined) return <LoadingPage />;
+  if (isLoading) return <LoadingPage />;
   if (operator) return <Layout operator={operator} />;
   return (
     <EntryCard title={t('noRole.title')} message={t('noRole.message')}>
       <Button onClick={authService.signOut}>{t('signOut')}</Button>
     </EntryCard>
   );
+}
+
+export function RoleGate() {
+  const userId = useUserId();
+  if (userId === undefined) return <LoadingPage />;
+  return userId ? <SignedInGate key={userId} userId={userId} /> : <SignInPage />;
 }

@@ -47,13 +47,13 @@ function Dashboard({ schedule, now, windowEndAt }) {
   const gaps = findScheduleGaps(schedule.slots, { startAt: now, endAt: windowEndAt });
   return (
     <Grid>
-      <Grid.Col span={{ base: 12, md: 8 }}>
+      <Grid.Col span={{ base: 12, md: 7.5, lg: 8 }}>
         <Stack h="100%">
           {liveSlot ? <LiveShow slot={liveSlot} now={now} /> : <NoLiveShow />}
           <SalesChart {...schedule} now={now} />
         </Stack>
       </Grid.Col>
-      <Grid.Col span={{ base: 12, md: 4 }}>
+      <Grid.Col span={{ base: 12, md: 4.5, lg: 4 }}>
         <Flex h="100%" gap="md" direction={{ base: 'column', sm: 'row', md: 'column' }}>
           <AttentionList gaps={gaps} now={now} />
           <NextShows {...schedule} now={now} />

@@ -1,21 +1,12 @@
 import { Badge, Group } from '@mantine/core';
 import { useTranslation } from 'react-i18next';
-
-const STATUS_TONES = {
-  pending: 'warning',
-  paid: 'success',
-  preparing: 'primary',
-  shipped: 'primary',
-  delivered: 'success',
-  cancelled: 'neutral',
-  failed: 'error',
-};
+import { ORDER_STATUS_TONES } from '../../appModules.js';
 
 export function OrderStatus({ order: { status, refundStatus } }) {
   const { t } = useTranslation('orders');
   return (
     <Group gap={4}>
-      <Badge color={STATUS_TONES[status]}>{t(`common:orderStatus.${status}`)}</Badge>
+      <Badge color={ORDER_STATUS_TONES[status]}>{t(`common:orderStatus.${status}`)}</Badge>
       {refundStatus === 'pending' && <Badge color="warning">{t('filters.refunding')}</Badge>}
       {refundStatus === 'refunded' && <Badge color="neutral">{t('refunded')}</Badge>}
     </Group>

@@ -13,7 +13,9 @@ export function SelectionBar({ source, orders, onChange }) {
   const { backend } = useServices();
   const bulkSource = { ...source, limit: MAX_BULK_ORDERS };
   const { data: selectableCount } = useCountQuery(bulkSource);
-  const selectAll = useAction(() => backend.readSource(bulkSource), { onSuccess: onChange });
+  const selectAll = useAction(() => backend.readSource(bulkSource), {
+    onSuccess: (allOrders) => onChange(allOrders),
+  });
   const exportAction = usePackingListExport();
   const clearSelection = () => onChange([]);
   return (

@@ -133,7 +133,12 @@ export function ProductPanel({ product, onClose }) {
         />
         <WonField form={form} name="basePrice" label={t('fields.basePrice')} />
         {!hasOwnStock && form.values.options.length === 0 && (
-          <NumberField form={form} name="initialStock" label={t('fields.initialStock')} />
+          <NumberField
+            form={form}
+            name="initialStock"
+            label={t('fields.initialStock')}
+            description={t('fields.initialStockHint')}
+          />
         )}
       </FieldRow>
       <Divider />

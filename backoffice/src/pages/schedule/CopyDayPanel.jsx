@@ -28,12 +28,13 @@ function DayShows({ dayKey }) {
   );
 }
 
-export function CopyDayPanel({ sourceDay, onClose }) {
+export function CopyDayPanel({ sourceDay, onShowDay, onClose }) {
   const { t } = useTranslation('schedule');
   const panel = useActionForm({
     actionName: 'copyDay',
     schema: dayCopySchema,
     createValues: () => ({ sourceDay, targetDay: sourceDay + DAY_MS }),
+    onSaved: ({ targetDay }) => onShowDay(getDayKey(targetDay)),
     onClose,
   });
   const { form } = panel;

@@ -133,7 +133,9 @@ export function SchedulePage() {
         </QueryState>
       </Section>
       {editedSlot && <SlotPanel slot={editedSlot} now={now} onClose={() => setEditedSlot(null)} />}
-      {openTool === 'copy' && <CopyDayPanel sourceDay={shownDay} onClose={closeTool} />}
+      {openTool === 'copy' && (
+        <CopyDayPanel sourceDay={shownDay} onShowDay={showDay} onClose={closeTool} />
+      )}
       {openTool === 'import' && (
         <ImportScheduleDialog now={now} onShowDay={showDay} onClose={closeTool} />
       )}
