@@ -151,3 +151,12 @@ test('a 51st cart line exceeds the limit', () => {
       .exceedsLineLimit,
   );
 });
+
+test('an existing line can grow in a cart that is already over the limit', () => {
+  const cartItems = Array.from({ length: 52 }, (_, index) => ({
+    id: `product-${index}`,
+    quantity: 1,
+  }));
+  const lines = [{ productId: 'product-0', quantity: 1 }];
+  assert.equal(planCartAddition({ cartItems, lines, now: 0 }).exceedsLineLimit, false);
+});

@@ -18,6 +18,7 @@ export function planCartAddition({ cartItems, lines, now }) {
       quantity: Math.min(item.quantity, MAX_LINE_QUANTITY),
     })),
     isQuantityCapped: additions.some((item) => item.quantity > MAX_LINE_QUANTITY),
-    exceedsLineLimit: lineCount > MAX_ORDER_LINES,
+    // Merging a guest's cart can leave more lines than the limit. Their quantities may still grow.
+    exceedsLineLimit: lineCount > Math.max(MAX_ORDER_LINES, cartItems.length),
   };
 }
