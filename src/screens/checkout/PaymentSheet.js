@@ -3,10 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { ErrorCode } from '@showcart/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, EmptyState, Notice, PriceBreakdown, Sheet } from '@/components';
+import { StyleSheet } from 'react-native';
+import { Button, EmptyState, Notice, PriceBreakdown, Sheet, TapGuard } from '@/components';
 import { buildPayRequest } from '@/hooks/useCheckout';
 import { useFormat } from '@/hooks/useFormat';
 import { usePayment } from '@/hooks/usePayment';
+import { spacing } from '@/theme';
 import { PinEntry } from '../payment/PinEntry';
 
 // After these, entering the PIN again can succeed. Any other refusal needs a change to the order.
@@ -19,7 +21,8 @@ const PIN_PAD_ERROR_CODES = [
   ErrorCode.INTERNAL,
 ];
 
-function PriceChange({ payment }) {
+// It appears under a finger that is typing the PIN, and the next digit must not accept it.
+function PriceChange({ payment, onCancel }) {
   const { t } = useTranslation('checkout');
   const { formatWon } = useFormat();
   const amounts = {
@@ -27,14 +30,15 @@ function PriceChange({ payment }) {
     to: formatWon(payment.changedBreakdown.total),
   };
   return (
-    <>
+    <TapGuard resetKey={amounts.to} style={styles.priceChange}>
       <Notice tone="warning" message={t('priceChange.message', amounts)} />
       {payment.changedChoices.map((name) => (
         <Notice key={name} message={t(`priceChange.${name}`)} />
       ))}
       <PriceBreakdown breakdown={payment.changedBreakdown} />
       <Button label={t('priceChange.accept', amounts)} onPress={payment.acceptChange} />
-    </>
+      <Button variant="plain" label={t('common:cancel')} onPress={onCancel} />
+    </TapGuard>
   );
 }
 
@@ -111,13 +115,12 @@ export function PaymentSheet({ checkout, onClose }) {
       onClose={onClose}
     >
       {changedBreakdown ? (
-        <>
-          <PriceChange payment={payment} />
-          <Button variant="plain" label={t('common:cancel')} onPress={onClose} />
-        </>
+        <PriceChange payment={payment} onCancel={onClose} />
       ) : (
         <PaymentPinEntry payment={payment} lines={checkout.lines} onClose={onClose} />
       )}
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({ priceChange: { gap: spacing.md } });
