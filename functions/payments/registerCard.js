@@ -51,15 +51,22 @@ function storeCard({ db, getNow }, userId, registrationId, card) {
     const cards = await readQuery(cardsRef, transaction);
     assertBelowCardLimit(cards);
 
+    // A renewed card keeps its number, and its expired registration must not stay the default.
+    const issuer = ISSUERS.includes(card.issuer) ? card.issuer : null;
+    const renewedDefault = cards.find(
+      (stored) => stored.isDefault && stored.issuer === issuer && stored.last4 === card.last4,
+    );
+    if (renewedDefault) transaction.update(cardsRef.doc(renewedDefault.id), { isDefault: false });
+
     transaction.delete(registrationRef);
     transaction.create(getBillingKeysRef(db, userId).doc(registrationId), {
       gatewayBillingKey: card.billingKey,
     });
     transaction.create(cardsRef.doc(registrationId), {
-      issuer: ISSUERS.includes(card.issuer) ? card.issuer : null,
+      issuer,
       cardBrand: card.cardBrand,
       last4: card.last4,
-      isDefault: cards.length === 0,
+      isDefault: cards.length === 0 || Boolean(renewedDefault),
       createdAt: getNow(),
     });
   });

@@ -44,7 +44,7 @@ test('a card of an unknown issuer is registered and can pay', async (testContext
   assert.deepEqual([order.status, order.card.issuer], ['paid', null]);
 });
 
-test('the default card changes only on request', async (testContext) => {
+test('another card becomes the default only on request', async (testContext) => {
   const shop = await createPaymentShop(testContext);
   const secondCard = await addTestCard(shop.server, shop.shopper, 'kb');
   assert.deepEqual(await listDefaultCardIds(shop), [shop.shopper.paymentMethodId]);
@@ -52,6 +52,14 @@ test('the default card changes only on request', async (testContext) => {
   await shop.callAsShopper('setDefaultCard', { paymentMethodId: secondCard.id });
 
   assert.deepEqual(await listDefaultCardIds(shop), [secondCard.id]);
+});
+
+test('registering the default card again makes the new registration the default', async (testContext) => {
+  const shop = await createPaymentShop(testContext);
+
+  const renewedCard = await addTestCard(shop.server, shop.shopper, 'approves');
+
+  assert.deepEqual(await listDefaultCardIds(shop), [renewedCard.id]);
 });
 
 test('a repeated registration request adds one card', async (testContext) => {

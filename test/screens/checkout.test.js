@@ -25,7 +25,7 @@ async function renderCheckout({ user, documents, refusal = new ShopError('TIMEOU
     route: ['Checkout', { lines: 'lamp:1' }],
   });
   const listRequests = () => verifyPinAndPay.mock.calls.map(([request]) => request);
-  return { backend, listRequests };
+  return { backend, verifyPinAndPay, listRequests };
 }
 
 async function makeSecondCardDefault(backend) {
@@ -152,6 +152,17 @@ test('a retry after a timeout reuses the idempotency key', async () => {
 
   const [first, second] = listRequests();
   expect(second.idempotencyKey).toBe(first.idempotencyKey);
+});
+
+test('a key that belongs to another purchase is replaced, and the request is sent again', async () => {
+  const { verifyPinAndPay, listRequests } = await renderCheckout();
+  verifyPinAndPay.mockRejectedValueOnce(new ShopError('IDEMPOTENCY_CONFLICT'));
+  await pressButton('Pay ₩35,100');
+
+  await enterPin(PIN);
+
+  const [first, second] = listRequests();
+  expect(second.idempotencyKey).not.toBe(first.idempotencyKey);
 });
 
 test('Pay names the newest order at the time that the button was pressed', async () => {
