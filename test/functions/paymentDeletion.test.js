@@ -42,6 +42,7 @@ test('every payment callable refuses a guest and a deleted account', async (test
     removeCard: { paymentMethodId },
     setDefaultCard: { paymentMethodId },
     setPin: { pin: '052817', currentPin: TEST_PIN },
+    verifyCurrentPin: { currentPin: TEST_PIN },
     verifyPinAndPay: buildPayRequest(shop.shopper, { lines: shop.lines, expectedTotal: 45_000 }),
   };
 

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { ACTIVE_ORDER_STATUSES, MINUTE_MS } from '@showcart/domain';
+import { MINUTE_MS } from '@showcart/domain';
 import { createOperator } from '../../dev/fixtures/accounts.js';
 import { uploadMedia } from '../../dev/fixtures/feedback.js';
 import { buildPayRequest, placeOrder } from '../../dev/fixtures/payments.js';
@@ -69,7 +69,7 @@ test('a sign-in five minutes old does not confirm a deletion', async (testContex
   await assert.rejects(server.callAs(caller, 'requestDeletion'), { code: 'RE_SIGN_IN_REQUIRED' });
 });
 
-for (const status of ACTIVE_ORDER_STATUSES) {
+for (const status of ['pending', 'paid', 'preparing', 'shipped']) {
   test(`a ${status} order blocks a deletion`, async (testContext) => {
     const shop = await createPaymentShop(testContext);
     await placeOrder(shop.server, shop.shopper, { lines: shop.lines, status });

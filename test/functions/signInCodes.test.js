@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { MINUTE_MS, SIGN_IN_CODE_LIFETIME_MS } from '@showcart/domain';
+import { MINUTE_MS } from '@showcart/domain';
 import { countBy, range } from 'es-toolkit';
 import { createShopper } from '../../dev/fixtures/accounts.js';
 import { buildDevServerConfig } from '../../dev/stack/devClients.js';
@@ -36,10 +36,10 @@ test('a code works until the last millisecond of five minutes', async (testConte
   assert.ok((await submitCode(code)).customToken);
 });
 
-test('a code expires at the end of its lifetime', async (testContext) => {
+test('a code expires at five minutes', async (testContext) => {
   const { server, code, submitCode } = await createSentCode(testContext);
 
-  server.advanceClock(SIGN_IN_CODE_LIFETIME_MS);
+  server.advanceClock(5 * MINUTE_MS);
 
   await assert.rejects(submitCode(code), { code: 'CODE_EXPIRED' });
 });
