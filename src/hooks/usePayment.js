@@ -52,6 +52,7 @@ export function usePayment({ request, quote: { breakdown, paymentMethod } }) {
 
   return {
     agreedTotal: agreement.agreed.expectedTotal,
+    agreedPoints: agreement.agreed.pointsUsed,
     agreedPaymentMethod: agreement.paymentMethod,
     changedBreakdown,
     changedChoices: PRICE_DEPENDENT_CHOICES.filter(

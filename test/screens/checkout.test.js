@@ -101,6 +101,17 @@ test("after PRICE_CHANGED, the server's total is sent once the shopper accepts i
   expect(listRequests().map((request) => request.expectedTotal)).toEqual([35_100, 44_100]);
 });
 
+test('a price drop at a total of 0 reports the change in points', async () => {
+  const { backend } = await renderCheckout({ user: { pointsBalance: 50_000 } });
+  await advanceTime(MINUTE_MS);
+  await pressButton('Use all');
+  await pressButton('Pay ₩0');
+
+  await updateDocument(backend, 'products/lamp', { basePrice: 40_000 });
+
+  expect(await screen.findByText(/uses 36,000 points instead of 44,100/)).toBeOnTheScreen();
+});
+
 test('the PIN pad names the card that is charged after the default changes elsewhere', async () => {
   const { backend, listRequests } = await renderCheckout({ documents: SECOND_CARD_AND_ADDRESS });
   await pressButton('Pay ₩35,100');

@@ -1,6 +1,6 @@
 // The PIN pad that pays. A price change replaces it, digits and all, until the shopper agrees.
 import { useNavigation } from '@react-navigation/native';
-import { ErrorCode } from '@showcart/domain';
+import { ErrorCode, formatNumber } from '@showcart/domain';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -25,13 +25,16 @@ const PIN_PAD_ERROR_CODES = [
 function PriceChange({ payment, onCancel }) {
   const { t } = useTranslation('checkout');
   const { formatWon } = useFormat();
-  const amounts = {
-    from: formatWon(payment.agreedTotal),
-    to: formatWon(payment.changedBreakdown.total),
-  };
+  const { total, pointsUsed } = payment.changedBreakdown;
+  const amounts = { from: formatWon(payment.agreedTotal), to: formatWon(total) };
+  const points = { from: formatNumber(payment.agreedPoints), to: formatNumber(pointsUsed) };
+  const message =
+    total === payment.agreedTotal
+      ? t('priceChange.pointsMessage', points)
+      : t('priceChange.message', amounts);
   return (
-    <TapGuard resetKey={amounts.to} style={styles.priceChange}>
-      <Notice tone="warning" message={t('priceChange.message', amounts)} />
+    <TapGuard resetKey={message} style={styles.priceChange}>
+      <Notice tone="warning" message={message} />
       {payment.changedChoices.map((name) => (
         <Notice key={name} message={t(`priceChange.${name}`)} />
       ))}
