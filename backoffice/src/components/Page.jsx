@@ -14,7 +14,9 @@ export function Page({ title, subtitle, actions, children }) {
             {subtitle}
           </Text>
         </div>
-        <Group gap={8}>{actions}</Group>
+        <Group gap={8} ml="auto">
+          {actions}
+        </Group>
       </Group>
       {children}
     </Stack>

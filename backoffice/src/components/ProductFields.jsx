@@ -26,6 +26,7 @@ function usePickerProps(selectedIds) {
 
   return {
     searchable: true,
+    openOnFocus: false,
     placeholder: t('search'),
     nothingFoundMessage: matches ? t('noMatch.title') : t('common:loading'),
     maxDropdownHeight: 300,

@@ -50,7 +50,9 @@ export function SelectField({ form, name, ...inputProps }) {
 }
 
 export function MultiSelectField({ form, name, ...inputProps }) {
-  return <MultiSelect {...useFieldProps(form, name)} searchable {...inputProps} />;
+  return (
+    <MultiSelect {...useFieldProps(form, name)} searchable openOnFocus={false} {...inputProps} />
+  );
 }
 
 /** A date and time in Korea, whatever the computer's zone. The form value is epoch milliseconds. */

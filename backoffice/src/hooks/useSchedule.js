@@ -4,7 +4,7 @@ import { useQuery } from '@tanstack/react-query';
 import { chunk, keyBy, partition, sortBy, uniqBy } from 'es-toolkit';
 import { getScheduleDaySource } from '../appModules.js';
 import { useServices } from './useServices.js';
-import { useLiveQueries } from './useSourceQuery.js';
+import { combineQueries, useLiveQueries } from './useSourceQuery.js';
 
 const LIVE_SALES_INTERVAL_MS = 5 * SECOND_MS;
 // A past slot's sales change only through a cancellation or a late approval.
@@ -50,7 +50,9 @@ function useSalesQuery(slots, refetchInterval) {
 export function useSlotSales(slots, now) {
   const startedSlots = slots.filter((slot) => slot.startAt <= now);
   const [liveSlots, pastSlots] = partition(startedSlots, (slot) => now < slot.endAt);
-  const { data: liveSales } = useSalesQuery(liveSlots, LIVE_SALES_INTERVAL_MS);
-  const { data: pastSales, error, refetch } = useSalesQuery(pastSlots, PAST_SALES_INTERVAL_MS);
-  return { data: pastSales && { ...pastSales, ...liveSales }, error, refetch };
+  const query = combineQueries([
+    useSalesQuery(liveSlots, LIVE_SALES_INTERVAL_MS),
+    useSalesQuery(pastSlots, PAST_SALES_INTERVAL_MS),
+  ]);
+  return { ...query, data: query.data && Object.assign({}, ...query.data) };
 }

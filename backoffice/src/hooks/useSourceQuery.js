@@ -12,7 +12,8 @@ export function useLiveQuery(source) {
   return useQuery(useServices().buildLiveQueryOptions(source));
 }
 
-function combineQueries(queries) {
+/** `data` is an array in the order of `queries`, undefined until each has loaded. */
+export function combineQueries(queries) {
   const failedQuery = queries.find((query) => query.error);
   const values = queries.map((query) => query.data);
   return {
@@ -22,7 +23,6 @@ function combineQueries(queries) {
   };
 }
 
-/** `data` is an array in the order of `sources`, undefined until each has loaded. */
 export function useLiveQueries(sources) {
   const { buildLiveQueryOptions } = useServices();
   return useQueries({ queries: sources.map(buildLiveQueryOptions), combine: combineQueries });

@@ -9,6 +9,10 @@ body {
   --input-bd: var(--sc-control-border);
 }
 
+.mantine-MultiSelect-input {
+  align-content: center;
+}
+
 .mantine-InputWrapper-label {
   margin-bottom: 0.25rem;
   font-weight: 600;

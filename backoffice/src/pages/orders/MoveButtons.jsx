@@ -1,5 +1,5 @@
 // A button for each status that some of the orders can move to, and the step that confirms it.
-import { Button, Text } from '@mantine/core';
+import { Button, Group, Text } from '@mantine/core';
 import {
   canMoveOrder,
   CARRIER_IDS,
@@ -65,19 +65,21 @@ function MoveDialog({ status, orders, onComplete, onClose }) {
   const { t } = useTranslation('orders');
   const move = useOrderMove(status, onComplete);
   const moves = orders.map(({ id, orderNumber }) => ({ orderId: id, orderNumber }));
+  const closeDialog = move.result ? onComplete : onClose;
   return (
-    <Dialog
-      title={t(`move.${status}.label`)}
-      isBusy={move.isPending}
-      onClose={move.result ? onComplete : onClose}
-    >
+    <Dialog title={t(`move.${status}.label`)} isBusy={move.isPending} onClose={closeDialog}>
       <Text>{t(`move.${status}.message`)}</Text>
       <MoveStatus move={move} />
-      {!move.result && (
-        <Button ml="auto" loading={move.isPending} onClick={() => move.run(moves)}>
-          {t(`move.${status}.submit`, { count: orders.length })}
+      <Group justify="flex-end" gap={8}>
+        <Button variant="default" disabled={move.isPending} onClick={closeDialog}>
+          {move.result ? t('move.dismiss') : t('common:cancel')}
         </Button>
-      )}
+        {!move.result && (
+          <Button loading={move.isPending} onClick={() => move.run(moves)}>
+            {t(`move.${status}.submit`, { count: orders.length })}
+          </Button>
+        )}
+      </Group>
     </Dialog>
   );
 }

@@ -52,7 +52,7 @@ function CorrectionPanel({ order, onClose }) {
     onClose,
   });
   return (
-    <FormPanel {...panel} title={t('correctTracking')}>
+    <FormPanel {...panel} title={`${t('correctTracking')} · ${order.orderNumber}`}>
       <SelectField
         form={panel.form}
         name="shipment.carrier"

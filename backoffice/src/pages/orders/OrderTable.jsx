@@ -53,7 +53,7 @@ function useDetailColumns(onOpenOrder) {
     {
       header: t('common:price.total'),
       align: 'right',
-      isNoWrap: true,
+      visibleFrom: 'md',
       renderCell: ({ total }) => <b>{formatWon(total)}</b>,
     },
   ];

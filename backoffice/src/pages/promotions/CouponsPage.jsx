@@ -38,7 +38,7 @@ export function CouponsPage() {
         <DiscountCell minSpend={coupon.minSpend}>{formatDiscount(coupon)}</DiscountCell>
       ),
     },
-    { header: t('coupons.downloaded'), renderCell: renderDownloads },
+    { header: t('coupons.downloaded'), isNoWrap: true, renderCell: renderDownloads },
   ];
   const newButton = (
     <HeaderButton icon={IoAdd} isPrimary onClick={() => setEditedCoupon({})}>

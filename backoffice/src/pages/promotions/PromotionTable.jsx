@@ -67,9 +67,11 @@ export function PromotionTable({ collection, icon, columns, onEdit }) {
     isCoupon ? localizeField(promotion, 'title') : formatIssuer(promotion.issuer);
 
   function formatPeriod({ validFrom, validTo }) {
-    const lastDay = formatDate(validTo - 1, 'date');
+    // With no-break spaces, a narrow cell wraps between the two dates.
+    const formatDay = (time) => formatDate(time, 'date').replaceAll(' ', '\u00a0');
+    const lastDay = formatDay(validTo - 1);
     return validFrom < validTo
-      ? `${formatDate(validFrom, 'date')} – ${lastDay}`
+      ? `${formatDay(validFrom)} – ${lastDay}`
       : t('until', { day: lastDay });
   }
 
@@ -105,7 +107,7 @@ export function PromotionTable({ collection, icon, columns, onEdit }) {
         columns={[
           {
             header: t(isCoupon ? 'fields.title' : 'fields.issuer'),
-            width: '27%',
+            width: { base: '23%', md: '30%' },
             renderCell: (promotion) => (
               <CaptionedText caption={formatPeriod(promotion)}>
                 <b>{formatName(promotion)}</b>

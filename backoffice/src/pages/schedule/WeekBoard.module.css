@@ -34,6 +34,7 @@
 
 .column {
   position: relative;
+  background: linear-gradient(var(--sc-background) 1px, transparent 0) 0 0 / 100% var(--hour-height);
 }
 
 .block {
@@ -178,7 +179,7 @@
 
 @container (max-width: 7rem) {
   .slot {
-    padding-inline: 0.3125rem 0;
+    padding-inline: 0.3125rem 0.125rem;
     border-radius: 0.5rem;
   }
 
