@@ -23,6 +23,7 @@ const WEB_BUILDS = {
       'dev/backoffice',
       'src/services',
       'src/hooks/useForm*.js',
+      'src/hooks/useIsOnline.js',
       'src/theme',
       'src/locales/*/common.json',
       'src/locales/*/errors.json',

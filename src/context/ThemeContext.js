@@ -2,10 +2,10 @@
 import { LANGUAGES } from '@showcart/domain';
 import { useLocales } from 'expo-localization';
 import { createContext, useContext, useLayoutEffect, useMemo } from 'react';
-import { Appearance, useColorScheme } from 'react-native';
+import { Appearance, useColorScheme, useWindowDimensions } from 'react-native';
 import { useStoredValue } from '@/hooks/useStoredValue';
 import { i18n } from '@/locales';
-import { darkColors, lightColors, TEXT_SCALES } from '@/theme';
+import { darkColors, lightColors, MAX_TEXT_SCALE, TEXT_SCALES } from '@/theme';
 
 const DEFAULT_SETTINGS = { themeMode: 'system', language: 'system', textSize: 'normal' };
 
@@ -24,6 +24,7 @@ export function ThemeProvider({ children }) {
     isLoaded,
   } = useStoredValue('displaySettings', DEFAULT_SETTINGS);
   const deviceScheme = useColorScheme();
+  const { fontScale } = useWindowDimensions();
   const deviceLanguage = findDeviceLanguage(useLocales());
   const language = settings.language === 'system' ? deviceLanguage : settings.language;
   const isDark = (settings.themeMode === 'system' ? deviceScheme : settings.themeMode) === 'dark';
@@ -43,11 +44,12 @@ export function ThemeProvider({ children }) {
     () => ({
       isDark,
       colors: isDark ? darkColors : lightColors,
-      textScale: TEXT_SCALES[settings.textSize],
+      // The app's setting and the device's combined.
+      textScale: Math.min(TEXT_SCALES[settings.textSize] * Math.max(1, fontScale), MAX_TEXT_SCALE),
       settings,
       updateSettings: (changes) => setValue({ ...settings, ...changes }),
     }),
-    [isDark, settings, setValue],
+    [fontScale, isDark, settings, setValue],
   );
 
   return isLoaded ? <ThemeContext value={theme}>{children}</ThemeContext> : null;

@@ -36,7 +36,8 @@ function createFormatters(t, language) {
     formatDate: (time, style) => domain.formatDate(time, style, language),
     formatLastValidDay: (validTo) => domain.formatLastValidDay(validTo, language),
     formatIssuer: (issuer) => domain.getIssuerName(issuer, language),
-    formatCard: ({ issuer, last4 }) => `${domain.getIssuerName(issuer, language)} •••• ${last4}`,
+    formatCard: ({ issuer, last4 }) =>
+      `${domain.getIssuerName(issuer, language)} ••••\u00A0${last4}`,
     formatValidationMessage: (message) => t(message.key ?? message, message.values),
     localizeField: (entity, field) => domain.localizeField(entity, field, language),
   };

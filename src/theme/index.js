@@ -30,3 +30,6 @@ export const TEXT_SCALES = { normal: 1, large: 1.2, largest: 1.4, double: 2 };
 
 /** The limit on the two scales combined. */
 export const MAX_TEXT_SCALE = 2;
+
+/** The limit in bars that do not scroll, which must leave room for the content. */
+export const MAX_BAR_TEXT_SCALE = 1.35;

@@ -20,6 +20,7 @@ function findTextFaults() {
 
   const isScroller = (style) => /auto|scroll/.test(style.overflow);
   const isClipping = (style) => style.overflow !== 'visible';
+  const isFilled = (style) => style.backgroundColor !== 'rgba(0, 0, 0, 0)';
   const hasEllipsis = (style) =>
     style.textOverflow === 'ellipsis' || style.webkitLineClamp !== 'none';
 
@@ -53,6 +54,12 @@ function findTextFaults() {
     );
   }
 
+  function isOutsideItsCard({ node, rects }) {
+    const card = findAncestor(node.parentElement, (style) => isFilled(style) || isScroller(style));
+    if (!card || isScroller(getComputedStyle(card))) return false;
+    return rects.some((rect) => rect.right > card.getBoundingClientRect().right + TOLERANCE_PX);
+  }
+
   function areRectsOverlapping(first, second) {
     const width = Math.min(first.right, second.right) - Math.max(first.left, second.left);
     const height = Math.min(first.bottom, second.bottom) - Math.max(first.top, second.top);
@@ -71,6 +78,7 @@ function findTextFaults() {
   return [
     ...texts.flatMap(listBrokenWords),
     ...texts.filter(isCutOff).map(({ node }) => `cut off: "${node.data}"`),
+    ...texts.filter(isOutsideItsCard).map(({ node }) => `outside its card: "${node.data}"`),
     ...texts.flatMap((text, index) =>
       texts
         .slice(index + 1)

@@ -58,3 +58,29 @@ test('leaving with typed text asks first', async () => {
 
   expect(await screen.findByText('Leave without saving?')).toBeOnTheScreen();
 });
+
+async function reopenRecipient() {
+  await pickContactWithNumbers(['01023456789']);
+  fireEvent.changeText(screen.getByLabelText('Postal code'), '04001');
+  fireEvent.changeText(screen.getByLabelText('Street address'), '34 Sample-gil');
+  await pressButton('Continue');
+  await pressButton(/Yuna/);
+}
+
+test('Back from an unchanged recipient returns to the order', async () => {
+  await reopenRecipient();
+
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: /^Pay ₩/ })).toBeOnTheScreen();
+});
+
+test('Back from a changed recipient asks first, then returns to the order', async () => {
+  await reopenRecipient();
+  fireEvent.changeText(screen.getByLabelText("Recipient's name"), 'Sunhee');
+
+  await pressButton('Back');
+  await pressButton('Leave');
+
+  expect(screen.getByRole('button', { name: /Yuna/ })).toBeOnTheScreen();
+});

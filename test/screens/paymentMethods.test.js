@@ -1,8 +1,8 @@
 import { ShopError } from '@showcart/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { SHOPPER_DOCUMENTS, USER_ID } from './support/documents';
-import { enterPin, pressButton } from './support/purchase';
-import { renderApp } from './support/renderApp';
+import { NOW, SHOPPER_DOCUMENTS, USER_ID } from './support/documents';
+import { enterPin, pressButton, updateDocument } from './support/purchase';
+import { advanceTime, renderApp } from './support/renderApp';
 
 function renderRoute(routeName, callables) {
   return renderApp({
@@ -81,4 +81,27 @@ test('a card that cannot be removed says why', async () => {
   await pressButton('Remove');
 
   expect(await screen.findByText(/A payment on this card is being checked/)).toBeOnTheScreen();
+});
+
+test('the PIN pad stops reporting a lock once it has ended', async () => {
+  const lockedUntil = NOW + 20_000;
+  const refusal = new ShopError('PIN_LOCKED', { lockedUntil });
+  const backend = await renderRoute('Pin', { verifyCurrentPin: () => Promise.reject(refusal) });
+  await enterPin('905172');
+  await updateDocument(backend, `users/${USER_ID}`, {
+    pinStatus: { failedAttempts: 5, lockedUntil, requiresReset: false },
+  });
+
+  await advanceTime(21_000);
+
+  expect(screen.getByText('5 attempts left')).toBeOnTheScreen();
+});
+
+test('at the card limit, Add a card leads to the saved cards', async () => {
+  const beginCardRegistration = () => Promise.reject(new ShopError('LIMIT_EXCEEDED'));
+  await renderRoute('AddCard', { beginCardRegistration });
+
+  await pressButton('See my cards');
+
+  expect(await screen.findByRole('button', { name: 'Remove' })).toBeOnTheScreen();
 });

@@ -103,3 +103,13 @@ test('the form says when the code has expired', async () => {
 
   expect(screen.getByText(/^That code is no longer valid/)).toBeOnTheScreen();
 });
+
+test('Back from the code returns to the typed destination', async () => {
+  await renderSignIn();
+  fireEvent.press(screen.getByLabelText('Send code'));
+  await screen.findByLabelText('Six-digit code');
+
+  fireEvent.press(screen.getByLabelText('Back'));
+
+  expect(screen.getByLabelText(/^E-mail/)).toHaveDisplayValue('mina@example.com');
+});

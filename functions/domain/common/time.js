@@ -1,5 +1,4 @@
 // Korean calendar days and clock times. Every time is epoch milliseconds.
-import { TZDate } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { ko } from 'date-fns/locale/ko';
@@ -19,7 +18,7 @@ const DATE_PATTERNS = {
   monthDay: { en: 'd MMM', ko: 'M월 d일' },
   weekdayMonthDay: { en: 'EEE d MMM', ko: 'M월 d일 (EEE)' },
   date: { en: 'd MMM yyyy', ko: 'yyyy년 M월 d일' },
-  dateTime: { en: 'd MMM yyyy, HH:mm', ko: 'yyyy년 M월 d일 HH:mm' },
+  dateTime: { en: 'd MMM yyyy,', ko: 'yyyy년 M월 d일' },
 };
 
 function toSeoulIsoString(time) {
@@ -46,8 +45,10 @@ export function formatClockTime(time) {
 
 /** Formats `time` in Korean time. `style` is a key of DATE_PATTERNS. */
 export function formatDate(time, style, language) {
-  const seoulDate = new TZDate(time, SEOUL_UTC_OFFSET);
-  return format(seoulDate, DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
+  // date-fns formats in the device's zone, so it gets the Korean day at the device's noon.
+  const day = new Date(`${getDayKey(time)}T12:00:00`);
+  const dayText = format(day, DATE_PATTERNS[style][language], { locale: DATE_LOCALES[language] });
+  return style === 'dateTime' ? `${dayText} ${formatClockTime(time)}` : dayText;
 }
 
 /** Formats the last day of a period whose exclusive end is `validTo`. */

@@ -1,3 +1,4 @@
+import { StyleSheet } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
@@ -6,12 +7,14 @@ import { AppText } from '../text/AppText';
 export function AmountRow({ label, amount, badge }) {
   const { formatWon } = useFormat();
   return (
-    <Row isSpread role="group" aria-label={label}>
-      <Row isWrapping isFlexible>
-        <AppText color="textSecondary">{label}</AppText>
-        {badge}
-      </Row>
-      <AppText variant="bodyStrong">{formatWon(amount)}</AppText>
+    <Row isWrapping role="group" aria-label={label} style={styles.row}>
+      <AppText color="textSecondary">{label}</AppText>
+      {badge}
+      <AppText variant="bodyStrong" style={styles.amount}>
+        {formatWon(amount)}
+      </AppText>
     </Row>
   );
 }
+
+const styles = StyleSheet.create({ row: { rowGap: 0 }, amount: { marginLeft: 'auto' } });

@@ -1,19 +1,22 @@
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '@/hooks/useFormat';
-import { spacing } from '@/theme';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
+import { sizes, spacing } from '@/theme';
 import { Row } from '../layout/Row';
 import { AppText } from '../text/AppText';
+import { Icon } from '../text/Icon';
 import { ProductImage } from './ProductImage';
 
 /** A product's photo and name. `details` are joined on one line, after the option's label. */
-export function ItemRow({ product, option, details = [], imageSize = 68, trailing, children }) {
+export function ItemRow({ product, option, details = [], imageSize = 68, hasChevron, children }) {
   const { localizeField } = useFormat();
+  const isStacked = useIsStackedLayout();
   const detailText = [option && localizeField(option, 'label'), ...details]
     .filter(Boolean)
     .join(' · ');
   return (
     <Row gap={spacing.md}>
-      <ProductImage uri={product.images[0]} size={imageSize} />
+      <ProductImage uri={product.images[0]} size={isStacked ? sizes.touchTarget : imageSize} />
       <View style={styles.text}>
         <AppText variant="bodyStrong">{localizeField(product, 'name')}</AppText>
         {detailText !== '' && (
@@ -23,7 +26,7 @@ export function ItemRow({ product, option, details = [], imageSize = 68, trailin
         )}
         {children}
       </View>
-      {trailing}
+      {hasChevron && !isStacked && <Icon name="chevron-forward" size={18} color="textSecondary" />}
     </Row>
   );
 }

@@ -6,8 +6,11 @@ import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { IconTile } from './IconTile';
 
-/** With `onPress` the whole row is a button, so `trailing` must not hold another control. */
-export function ListRow({ icon, tone, title, subtitle, trailing, ...props }) {
+/**
+ * With `onPress` the whole row is a button, so `trailing` must not hold another control. `detail`,
+ * such as a badge or an amount, stands beside the text, or below it under large text.
+ */
+export function ListRow({ icon, tone, title, subtitle, detail, trailing, ...props }) {
   const isStacked = useIsStackedLayout();
   const Container = props.onPress ? Touchable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
@@ -23,7 +26,9 @@ export function ListRow({ icon, tone, title, subtitle, trailing, ...props }) {
             {subtitle}
           </AppText>
         )}
+        {isStacked && detail && <View style={styles.detail}>{detail}</View>}
       </View>
+      {!isStacked && detail}
       {trailing ?? chevron}
     </Container>
   );
@@ -38,4 +43,5 @@ const styles = StyleSheet.create({
     paddingVertical: 7,
   },
   text: { flex: 1 },
+  detail: { alignItems: 'flex-start', marginTop: spacing.xs },
 });

@@ -23,10 +23,7 @@ export function SavedEntryCard({
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card role="group" aria-label={rowProps.title}>
-      <ListRow
-        trailing={isDefault && <Badge tone="primary" label={t('default')} />}
-        {...rowProps}
-      />
+      <ListRow detail={isDefault && <Badge tone="primary" label={t('default')} />} {...rowProps} />
       <Row isWrapping>
         {!isDefault && (
           <Button

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import OTPTextView from 'react-native-otp-textinput';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useTypography } from '@/hooks/useTextScale';
 import { fonts, spacing } from '@/theme';
 
 const MASK_CHARACTER = '●';
@@ -12,6 +13,7 @@ const MASK_CHARACTER = '●';
 export function DigitBoxes({ value, isMasked }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const { fontSize } = useTypography('title').style;
   const label = t('digitsEntered', { length: value.length });
   useAnnouncement(label);
   const text = isMasked ? MASK_CHARACTER.repeat(value.length) : value;
@@ -34,7 +36,7 @@ export function DigitBoxes({ value, isMasked }) {
         containerStyle={styles.boxes}
         textInputStyle={[
           styles.box,
-          isMasked && styles.masked,
+          isMasked ? styles.masked : { fontSize },
           { color: colors.primary, backgroundColor: colors.card },
         ]}
       />

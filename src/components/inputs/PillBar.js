@@ -1,11 +1,35 @@
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { spacing } from '@/theme';
 import { Pill } from '../buttons/Pill';
 
-/** A full-width, scrolling row of filters. `options` is `[{ value, label }]`. */
+/**
+ * A full-width row of filters that scrolls the selected one to its centre. `options` is
+ * `[{ value, label }]`. With nothing to choose between, it renders nothing.
+ */
 export function PillBar({ label, options, value, onChange }) {
+  const { width } = useSafeAreaFrame();
+  const isMotionReduced = useReducedMotion();
+  const scrollViewRef = useRef(null);
+  const [centersByValue, setCentersByValue] = useState({});
+  const selectedCenter = centersByValue[value];
+
+  useEffect(() => {
+    if (!selectedCenter) return;
+    const x = Math.max(0, selectedCenter - width / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: !isMotionReduced });
+  }, [isMotionReduced, selectedCenter, width]);
+
+  function recordCenter(optionValue, layout) {
+    setCentersByValue((previous) => ({ ...previous, [optionValue]: layout.x + layout.width / 2 }));
+  }
+
+  if (options.length < 2) return null;
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
       role="radiogroup"
       aria-label={label}
@@ -19,6 +43,7 @@ export function PillBar({ label, options, value, onChange }) {
           key={String(option.value)}
           label={option.label}
           isSelected={option.value === value}
+          onLayout={({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)}
           onPress={() => onChange(option.value)}
         />
       ))}

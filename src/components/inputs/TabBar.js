@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
-import { sizes, spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, sizes, spacing } from '@/theme';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../text/AppText';
 
@@ -14,7 +14,12 @@ function Tab({ label, isSelected, onPress }) {
       style={[styles.tab, underlineStyle]}
       onPress={onPress}
     >
-      <AppText variant="bodyStrong" align="center" color={isSelected ? 'primary' : 'textSecondary'}>
+      <AppText
+        maxScale={MAX_BAR_TEXT_SCALE}
+        variant="bodyStrong"
+        align="center"
+        color={isSelected ? 'primary' : 'textSecondary'}
+      >
         {label}
       </AppText>
     </Touchable>

@@ -5,8 +5,10 @@ import { useTypography } from '@/hooks/useTextScale';
 import { radius, sizes, spacing } from '@/theme';
 import { AppText } from '../text/AppText';
 
+const MULTILINE_HEIGHT = 120;
+
 export function TextField({ label, hint, errorText, onBlur, ...inputProps }) {
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const { style, maxFontSizeMultiplier } = useTypography('body');
   const [isFocused, setIsFocused] = useState(false);
   const idleBorderColor = isFocused ? colors.primary : colors.controlBorder;
@@ -32,7 +34,7 @@ export function TextField({ label, hint, errorText, onBlur, ...inputProps }) {
         onBlur={handleBlur}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [styles.multiline, { minHeight: MULTILINE_HEIGHT * textScale }],
           {
             fontFamily: style.fontFamily,
             fontSize: style.fontSize,
@@ -67,5 +69,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
-  multiline: { minHeight: 120, textAlignVertical: 'top' },
+  multiline: { textAlignVertical: 'top' },
 });

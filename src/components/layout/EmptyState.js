@@ -1,13 +1,17 @@
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/theme';
 import { Button } from '../buttons/Button';
 import { IconTile } from '../cards/IconTile';
 import { AppText } from '../text/AppText';
 
-/** `action` is `{ label, onPress }`: the next step. */
+/** `action` is `{ label, onPress }`: the next step. It scrolls where large text overflows a screen. */
 export function EmptyState({ icon, tone, title, message, action }) {
   return (
-    <View style={styles.state}>
+    <ScrollView
+      alwaysBounceVertical={false}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.state}
+    >
       <IconTile icon={icon} tone={tone} size={80} isRound />
       <AppText variant="section" align="center" style={styles.spaced}>
         {title}
@@ -18,7 +22,7 @@ export function EmptyState({ icon, tone, title, message, action }) {
         </AppText>
       )}
       {action && <Button variant="tinted" style={styles.spaced} {...action} />}
-    </View>
+    </ScrollView>
   );
 }
 

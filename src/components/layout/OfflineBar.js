@@ -6,7 +6,7 @@ import { useSchedule, useScheduleWindow } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsOnline } from '@/hooks/useIsOnline';
-import { spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, spacing } from '@/theme';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
 import { Row } from './Row';
@@ -20,7 +20,7 @@ function LastUpdateTime() {
   if (!dataUpdatedAt) return null;
   const updatedAt = clock.toServerTime(dataUpdatedAt);
   return (
-    <AppText variant="caption" color="warning">
+    <AppText maxScale={MAX_BAR_TEXT_SCALE} variant="caption" color="warning">
       {t('offline.updatedAt', {
         day: formatRelativeDay(updatedAt, todayKey),
         time: formatClockTime(updatedAt),
@@ -41,7 +41,7 @@ export function OfflineBar({ style }) {
       style={[styles.bar, { backgroundColor: colors.warningTint }, style]}
     >
       <Icon name="cloud-offline" size={16} color="warning" />
-      <AppText variant="captionStrong" color="warning">
+      <AppText maxScale={MAX_BAR_TEXT_SCALE} variant="captionStrong" color="warning">
         {t('offline.label')}
       </AppText>
       <LastUpdateTime />

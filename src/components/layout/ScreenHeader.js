@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsTabScreen } from '@/hooks/useBottomInset';
-import { sizes, spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, sizes, spacing } from '@/theme';
 import { BackButton } from '../buttons/BackButton';
 import { AppText } from '../text/AppText';
 import { Row } from './Row';
@@ -16,6 +16,7 @@ export function ScreenHeader({ title, actions, children }) {
       {children ?? (
         <>
           <AppText
+            maxScale={MAX_BAR_TEXT_SCALE}
             role="heading"
             variant={isTabScreen ? 'title' : 'section'}
             align={isTabScreen ? 'left' : 'center'}

@@ -7,8 +7,8 @@ import { Row } from './Row';
 /** `action` is `{ label, onPress }`, such as View all. */
 export function SectionHeader({ title, action, style }) {
   return (
-    <Row style={[styles.header, style]}>
-      <AppText role="heading" aria-level={2} variant="section" isFlexible>
+    <Row isSpread isWrapping style={[styles.header, style]}>
+      <AppText role="heading" aria-level={2} variant="section">
         {title}
       </AppText>
       {action && <Button variant="plain" isCompact style={styles.action} {...action} />}
@@ -32,7 +32,7 @@ export function GroupLabel({ title }) {
 }
 
 const styles = StyleSheet.create({
-  header: { minHeight: sizes.touchTarget },
+  header: { minHeight: sizes.touchTarget, alignContent: 'center', rowGap: 0 },
   action: { paddingHorizontal: 0, justifyContent: 'flex-end' },
   groupLabel: { marginTop: spacing.sm, letterSpacing: 0.4, textTransform: 'uppercase' },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 import { useTheme } from '@/context/ThemeContext';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { radius, shadows, sizes, spacing } from '@/theme';
 import { Button } from '../buttons/Button';
 import { AppText } from '../text/AppText';
@@ -14,6 +15,7 @@ const BOTTOM_OFFSET = 92;
 
 function ToastMessage({ message, tone, action }) {
   const { colors } = useTheme();
+  const isStacked = useIsStackedLayout();
   useAnnouncement(message);
 
   function handleActionPress() {
@@ -28,7 +30,13 @@ function ToastMessage({ message, tone, action }) {
         {message}
       </AppText>
       {action && (
-        <Button variant="tinted" isCompact label={action.label} onPress={handleActionPress} />
+        <Button
+          variant="tinted"
+          isCompact
+          label={action.label}
+          style={isStacked && styles.fullWidth}
+          onPress={handleActionPress}
+        />
       )}
     </View>
   );
@@ -56,6 +64,8 @@ const styles = StyleSheet.create({
     width: '92%',
     minHeight: sizes.mainButton,
     flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     alignItems: 'center',
     gap: spacing.sm,
     paddingHorizontal: spacing.md,
@@ -64,4 +74,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     boxShadow: shadows.raised,
   },
+  fullWidth: { width: '100%' },
 });

@@ -3,13 +3,16 @@ import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet } from './ConfirmSheet';
 
-/** Asks before the screen closes while `form` has unsaved text. */
-export function DiscardGuard({ form }) {
+/** Asks before Back while `form` has unsaved text. With `onBack`, Back calls it and the screen stays. */
+export function DiscardGuard({ form, onBack }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [blockedAction, setBlockedAction] = useState(null);
   const hasUnsavedText = form.dirty && !form.isSubmitting;
-  usePreventRemove(hasUnsavedText, ({ data }) => setBlockedAction(data.action));
+  usePreventRemove(hasUnsavedText || Boolean(onBack), ({ data }) => {
+    if (hasUnsavedText) setBlockedAction(data.action);
+    else onBack();
+  });
 
   // On iOS, presenting a modal while a back swipe is being reverted can freeze the screen.
   useEffect(() => {
@@ -25,7 +28,7 @@ export function DiscardGuard({ form }) {
       confirmLabel={t('discard.confirm')}
       cancelLabel={t('discard.cancel')}
       isDestructive
-      onConfirm={() => navigation.dispatch(blockedAction)}
+      onConfirm={onBack ?? (() => navigation.dispatch(blockedAction))}
       onClose={() => setBlockedAction(null)}
     />
   );

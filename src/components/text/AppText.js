@@ -3,9 +3,17 @@ import { useTheme } from '@/context/ThemeContext';
 import { useTypography } from '@/hooks/useTextScale';
 
 /** `variant` is a typography token and `color` a colour token. */
-export function AppText({ variant = 'body', color = 'text', align, isFlexible, style, ...props }) {
+export function AppText({
+  variant = 'body',
+  color = 'text',
+  maxScale,
+  align,
+  isFlexible,
+  style,
+  ...props
+}) {
   const { colors } = useTheme();
-  const typography = useTypography(variant);
+  const typography = useTypography(variant, maxScale);
   return (
     <Text
       lineBreakStrategyIOS="hangul-word"
@@ -23,6 +31,6 @@ export function AppText({ variant = 'body', color = 'text', align, isFlexible, s
 }
 
 const styles = StyleSheet.create({
-  text: { flexShrink: 1 },
+  text: { flexShrink: 1, minWidth: 0, maxWidth: '100%' },
   flexible: { flex: 1 },
 });

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, IconTile, Touchable } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
-import { radius, spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, radius, spacing } from '@/theme';
 
 const AVATAR_SIZE = 60;
 
@@ -15,7 +15,7 @@ function Avatar({ name }) {
   if (!initial) return <IconTile icon="person" size={AVATAR_SIZE} isRound />;
   return (
     <View aria-hidden style={[styles.avatar, { backgroundColor: colors.primaryTint }]}>
-      <AppText variant="title" color="primary">
+      <AppText maxScale={MAX_BAR_TEXT_SCALE} variant="title" color="primary">
         {initial.toUpperCase()}
       </AppText>
     </View>
@@ -30,11 +30,16 @@ export function ProfileSummary({ user, onPress }) {
     <Touchable accessibilityHint={t('profile.title')} style={styles.summary} onPress={onPress}>
       {!isStacked && <Avatar name={user.name} />}
       <View style={styles.text}>
-        <AppText variant="title" numberOfLines={2}>
+        <AppText maxScale={MAX_BAR_TEXT_SCALE} variant="title" numberOfLines={2}>
           {user.name || t('myPage.addName')}
         </AppText>
         {destination && (
-          <AppText variant="caption" color="textSecondary" numberOfLines={2}>
+          <AppText
+            maxScale={MAX_BAR_TEXT_SCALE}
+            variant="caption"
+            color="textSecondary"
+            numberOfLines={2}
+          >
             {formatDestination(destination)}
           </AppText>
         )}

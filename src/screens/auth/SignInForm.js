@@ -1,4 +1,5 @@
 // Sign-in and sign-up, which are the same steps: a destination, then the code sent to it.
+import { usePreventRemove } from '@react-navigation/native';
 import {
   emailSignInSchema,
   isEmailDestination,
@@ -28,19 +29,22 @@ const NOTICE_TONES = new Map([
 
 export function SignInForm({ initialNotice }) {
   const { t } = useTranslation('auth');
-  const { isLocked } = useSession();
+  const { isLocked, userId } = useSession();
   // Until the server has answered, a number is accepted and the server decides.
   const isSmsEnabled = useServerStatus().data?.isSmsEnabled;
   const [notice, setNotice] = useState(initialNotice);
   const biometricAction = useBiometricSignIn(setNotice);
   const codeSignIn = useCodeSignIn();
-  const { sentCode, sendAction, discardCode } = codeSignIn;
+  const { sentCode, sendAction, verifyAction, discardCode } = codeSignIn;
   const form = useForm({
     schema: isSmsEnabled === false ? emailSignInSchema : requestSignInCodeSchema,
     initialValues: { destination: '' },
     onSubmit: ({ destination }) => sendAction.run(destination),
   });
   const textOptions = { context: isSmsEnabled ? 'sms' : undefined };
+
+  // Back from the code returns to the destination, and keeps the purchase that asked for sign-in.
+  usePreventRemove(sentCode !== null && !verifyAction.isPending && !userId, discardCode);
 
   if (sentCode) {
     return (

@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import {
   countCharacters,
   formatPhone,
@@ -31,9 +30,6 @@ export function GiftRecipientStep({ recipient, onChange, onClose }) {
   });
   const fillFields = (fields) => form.setValues({ ...form.values, ...fields });
 
-  // While a recipient is being changed, Back returns to the order and not to the product.
-  usePreventRemove(recipient !== null, onClose);
-
   return (
     <Screen
       title={t('gift.title')}
@@ -63,7 +59,8 @@ export function GiftRecipientStep({ recipient, onChange, onClose }) {
         hint={`${countCharacters(form.values.message.trim())} / ${MAX_GIFT_MESSAGE_LENGTH}`}
         multiline
       />
-      {recipient === null && <DiscardGuard form={form} />}
+      {/* While a recipient is being changed, Back returns to the order and not to the product. */}
+      <DiscardGuard form={form} onBack={recipient ? onClose : undefined} />
     </Screen>
   );
 }

@@ -1,8 +1,7 @@
 // The checkout's rows: recipient, coupon, points, card and instalments.
 import { formatNumber, formatPostalAddress } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, ListRow, Row } from '@/components';
+import { ActionRow, Button, Card, ListRow } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { usePromotionText } from '@/hooks/usePromotionText';
 
@@ -45,30 +44,28 @@ function PointsRow({ checkout, onPress }) {
   const { t } = useTranslation('checkout');
   const { pointsUsed, maxPoints } = checkout.quote.breakdown;
   const isUsingAll = pointsUsed === maxPoints;
+  const toggleButton = maxPoints > 0 && (
+    <Button
+      variant="tinted"
+      isCompact
+      label={t(isUsingAll ? 'points.useNone' : 'points.useAll')}
+      onPress={() => checkout.updateChoices({ points: isUsingAll ? 0 : maxPoints })}
+    />
+  );
   return (
-    <Row>
-      <View style={styles.flexible}>
-        <ListRow
-          icon="sparkles-outline"
-          title={
-            pointsUsed > 0
-              ? t('points.amount', { points: formatNumber(pointsUsed) })
-              : t('points.title')
-          }
-          subtitle={t('points.available', { points: formatNumber(checkout.pointsBalance) })}
-          trailing={false}
-          onPress={maxPoints > 0 ? onPress : undefined}
-        />
-      </View>
-      {maxPoints > 0 && (
-        <Button
-          variant="tinted"
-          isCompact
-          label={t(isUsingAll ? 'points.useNone' : 'points.useAll')}
-          onPress={() => checkout.updateChoices({ points: isUsingAll ? 0 : maxPoints })}
-        />
-      )}
-    </Row>
+    <ActionRow action={toggleButton}>
+      <ListRow
+        icon="sparkles-outline"
+        title={
+          pointsUsed > 0
+            ? t('points.amount', { points: formatNumber(pointsUsed) })
+            : t('points.title')
+        }
+        subtitle={t('points.available', { points: formatNumber(checkout.pointsBalance) })}
+        trailing={false}
+        onPress={maxPoints > 0 ? onPress : undefined}
+      />
+    </ActionRow>
   );
 }
 
@@ -105,5 +102,3 @@ export function OrderChoices({ checkout, onOpenSheet, onEditGift }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ flexible: { flex: 1 } });

@@ -108,7 +108,7 @@ export function OrderOutcome({ order }) {
             icon="sparkles"
             title={t('points.amount', { points: formatNumber(order.pointsEarned) })}
             subtitle={t('result.pointsHint')}
-            trailing={<Badge tone="warning" label={t('result.pointsPending')} />}
+            detail={<Badge tone="warning" label={t('result.pointsPending')} />}
           />
         </Card>
       )}

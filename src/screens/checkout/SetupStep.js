@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, ProductImage, Row, Screen, StepProgress } from '@/components';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { spacing } from '@/theme';
 import { ProfileForm } from '../account/ProfileForm';
 import { AddressForm } from '../addresses/AddressForm';
@@ -21,6 +22,8 @@ export function findMissingStep(user, { recipient, quote }) {
 export function SetupStep({ step, lines }) {
   const { t } = useTranslation('checkout');
   const isCardStep = step === 'card';
+  // Nothing above the card form scrolls, so large text would leave the form no room.
+  const isHintHidden = useIsStackedLayout() && isCardStep;
   return (
     <Screen key={step} title={t(`setup.title.${step}`)} isScrollable={!isCardStep}>
       <View style={[styles.summary, isCardStep && styles.gutter]}>
@@ -28,12 +31,14 @@ export function SetupStep({ step, lines }) {
           labels={STEPS.map((name) => t(`setup.step.${name}`))}
           currentIndex={STEPS.indexOf(step)}
         />
-        <Row>
-          <ProductImage uri={lines[0].product.images[0]} size={40} />
-          <AppText variant="caption" color="textSecondary" isFlexible>
-            {t('setup.hint')}
-          </AppText>
-        </Row>
+        {!isHintHidden && (
+          <Row>
+            <ProductImage uri={lines[0].product.images[0]} size={40} />
+            <AppText variant="caption" color="textSecondary" isFlexible>
+              {t('setup.hint')}
+            </AppText>
+          </Row>
+        )}
       </View>
       {step === 'profile' && <ProfileForm submitLabel={t('common:continue')} />}
       {step === 'address' && <AddressForm submitLabel={t('common:continue')} />}

@@ -1,12 +1,11 @@
 import { ErrorCode } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Badge, Button, ErrorNotice } from '@/components';
+import { ActionRow, Badge, Button, ErrorNotice } from '@/components';
 import { useCouponDownload } from '@/hooks/useCoupons';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePromotionText } from '@/hooks/usePromotionText';
 import { sizes } from '@/theme';
-import { ActionRow } from './ActionRow';
 
 function DownloadResult(badgeProps) {
   return (

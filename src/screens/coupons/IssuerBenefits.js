@@ -1,13 +1,12 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Badge, Button, Card, ListRow, Row } from '@/components';
+import { AppText, Badge, Button, Card, ListRow, ProductLink, Row } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { usePagedProducts } from '@/hooks/usePagedProducts';
 import { usePromotionText } from '@/hooks/usePromotionText';
 import { radius, sizes, spacing } from '@/theme';
-import { ProductLink } from '../shop/ProductLink';
 
 const COVERED_PAGE_SIZE = 4;
 

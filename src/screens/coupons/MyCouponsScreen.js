@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Button, EmptyState, PagedList, PillBar, Screen } from '@/components';
+import { ActionRow, Badge, Button, EmptyState, PagedList, PillBar, Screen } from '@/components';
 import { useUserCoupons } from '@/hooks/useCoupons';
 import { openTab } from '@/navigation/navigationRef';
 import { USER_COUPON_STATES } from '@/services/coupons';
-import { ActionRow } from './ActionRow';
 import { CouponConditions, CouponTicket } from './CouponTicket';
 import { ExpiryBadge } from './ExpiryBadge';
 

@@ -6,7 +6,7 @@ import { useFormat } from '@/hooks/useFormat';
 import { useMarkAnswerRead } from '@/hooks/useInbox';
 import { radius, spacing } from '@/theme';
 import { MediaGallery } from './media/MediaGallery';
-import { ProductLink } from './ProductLink';
+import { PostHeader } from './PostHeader';
 
 function Answer({ inquiry }) {
   const { t } = useTranslation('feedback');
@@ -35,7 +35,7 @@ export function InquiryCard({ inquiry, hasProductLink }) {
   const isAnswered = inquiry.status === 'answered';
   return (
     <Card>
-      {hasProductLink && <ProductLink product={inquiry.product} />}
+      {hasProductLink && <PostHeader product={inquiry.product} />}
       <Row isSpread isWrapping>
         <Badge
           tone={isAnswered ? 'success' : 'warning'}

@@ -6,7 +6,7 @@ import { useAction } from '@/hooks/useAction';
 import { useFeedbackActions } from '@/hooks/useFeedback';
 import { showToast } from '@/services/toast';
 import { spacing } from '@/theme';
-import { ProductLink } from './ProductLink';
+import { PostHeader } from './PostHeader';
 import { ReviewContent } from './ReviewContent';
 
 function DeleteReviewSheet({ reviewId, onClose }) {
@@ -39,7 +39,7 @@ export function OwnReviewCard({ review }) {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card>
-      <ProductLink product={review.product} />
+      <PostHeader product={review.product} />
       {review.isHidden && <Notice tone="warning" message={t('review.hidden')} />}
       <ReviewContent review={review} />
       <Button

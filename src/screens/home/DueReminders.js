@@ -1,7 +1,7 @@
 // Reminders that are due, from their notification time until their show ends.
 import { useNavigation } from '@react-navigation/native';
 import { getSlotState } from '@showcart/domain';
-import { Card, Countdown, Icon, ItemRow, Touchable } from '@/components';
+import { Card, Countdown, ItemRow, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useActiveReminders } from '@/hooks/useReminders';
 
@@ -20,11 +20,7 @@ export function DueReminders() {
         onPress={() => navigation.navigate('Product', { productId: product.id })}
       >
         <Card>
-          <ItemRow
-            product={product}
-            imageSize={48}
-            trailing={<Icon name="notifications" color="primary" />}
-          >
+          <ItemRow product={product} imageSize={48} hasChevron>
             <Countdown variant="captionStrong" {...countdownProps} />
           </ItemRow>
         </Card>

@@ -5,7 +5,6 @@ import {
   AppText,
   Badge,
   Card,
-  Icon,
   ItemRow,
   OrderProgress,
   OrderStatusBadge,
@@ -39,7 +38,7 @@ export function OrderCard({ order }) {
             t('quantity', { quantity: firstItem.quantity }),
             otherItems.length > 0 && t('moreItems', { count: otherItems.length }),
           ]}
-          trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
+          hasChevron
         >
           <AppText variant="button">{formatWon(order.total)}</AppText>
         </ItemRow>

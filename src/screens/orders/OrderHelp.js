@@ -3,8 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { canTransitionOrder, FULFILMENT_STATUSES } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, GroupLabel, ListRow, Sheet } from '@/components';
-import { ProductLink } from '../shop/ProductLink';
+import { Card, GroupLabel, ListRow, ProductLink, Sheet } from '@/components';
 
 export function OrderHelp({ order }) {
   const { t } = useTranslation('orders');

@@ -1,10 +1,9 @@
 import { getStockId } from '@showcart/domain';
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AppText, Card, Divider } from '@/components';
+import { AppText, Card, Divider, ProductLink } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { ReviewButton } from '../feedback/ReviewButton';
-import { ProductLink } from '../shop/ProductLink';
 
 export function OrderItems({ order }) {
   const { t } = useTranslation('orders');

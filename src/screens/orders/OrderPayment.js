@@ -26,7 +26,7 @@ export function OrderPayment({ order }) {
           icon="sparkles"
           title={t('points.amount', { points: formatNumber(order.pointsEarned) })}
           subtitle={t(isDelivered ? 'points.credited' : 'points.creditedOnDelivery')}
-          trailing={!isDelivered && <Badge tone="warning" label={t('points.pendingBadge')} />}
+          detail={!isDelivered && <Badge tone="warning" label={t('points.pendingBadge')} />}
         />
       )}
     </Card>

@@ -63,7 +63,7 @@ export function OrderTimeline({ order }) {
   return (
     <Card>
       <Row isSpread isWrapping>
-        <View>
+        <View style={styles.orderNumber}>
           <AppText variant="caption" color="textSecondary">
             {t('detail.orderNumber')}
           </AppText>
@@ -91,6 +91,7 @@ export function OrderTimeline({ order }) {
 }
 
 const styles = StyleSheet.create({
+  orderNumber: { flexShrink: 1 },
   track: { alignSelf: 'stretch', alignItems: 'center' },
   // The glyph has its own padding, which would leave a gap in the line.
   marker: { marginVertical: -3 },

@@ -24,7 +24,7 @@ function LedgerEntry({ entry: { orderId, cause, amount, createdAt } }) {
         tone={isCredit ? 'success' : 'primary'}
         title={t(`points.causes.${cause}`)}
         subtitle={formatDate(createdAt, 'dateTime')}
-        trailing={
+        detail={
           <AppText variant="button" color={isCredit ? 'success' : 'text'}>
             {`${isCredit ? '+' : '−'}${formatNumber(Math.abs(amount))}`}
           </AppText>

@@ -1,4 +1,6 @@
 // Registers a card on the gateway's hosted form. It fills a Screen that does not scroll.
+import { useNavigation } from '@react-navigation/native';
+import { ErrorCode, MAX_PAYMENT_METHODS } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -12,6 +14,7 @@ import { spacing } from '@/theme';
 
 export function CardRegistration({ onRegistered }) {
   const { t } = useTranslation('payment');
+  const navigation = useNavigation();
   const { formatError } = useFormat();
   const { CardForm } = useAdapters();
   const bottomInset = useBottomInset();
@@ -27,6 +30,16 @@ export function CardRegistration({ onRegistered }) {
     restartRegistration();
   }
 
+  if (formQuery.error?.code === ErrorCode.LIMIT_EXCEEDED) {
+    return (
+      <EmptyState
+        icon="card-outline"
+        title={t('card.limitTitle', { max: MAX_PAYMENT_METHODS })}
+        message={t('card.limitMessage')}
+        action={{ label: t('card.manage'), onPress: () => navigation.popTo('PaymentMethods') }}
+      />
+    );
+  }
   if (error || hasFormFailed) {
     return (
       <EmptyState

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import {
   Button,
   Card,
+  EmptyState,
   GroupLabel,
   ListRow,
   ListSkeleton,
@@ -40,7 +41,13 @@ export function PaymentMethodsScreen({ navigation }) {
   const pinState = usePinState();
 
   function renderCards(paymentMethods) {
-    if (paymentMethods.length === 0) return <Notice message={t('card.empty')} />;
+    if (paymentMethods.length === 0) {
+      return (
+        <Card isList>
+          <EmptyState icon="card-outline" title={t('card.emptyTitle')} message={t('card.empty')} />
+        </Card>
+      );
+    }
     return paymentMethods.map((method) => (
       <PaymentMethodCard key={method.id} paymentMethod={method} />
     ));

@@ -1,4 +1,4 @@
-import { formatClockTime } from '@showcart/domain';
+import { ErrorCode, formatClockTime } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '@/components';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -34,7 +34,9 @@ export function PinEntry({ error, ...padProps }) {
 
   function renderStatus() {
     if (pinState.isLocked) return <PinErrorText message={describePinLock(t, pinState)} />;
-    if (error) return <PinErrorText message={formatError(error)} />;
+    // A PIN_LOCKED error outlives its lock.
+    if (error && error.code !== ErrorCode.PIN_LOCKED)
+      return <PinErrorText message={formatError(error)} />;
     return (
       <AppText variant="caption" color="textSecondary">
         {t('pin.attemptsLeft', { count: pinState.attemptsLeft })}

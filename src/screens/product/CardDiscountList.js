@@ -38,7 +38,7 @@ export function CardDiscountList({ line }) {
           tone={discount === appliedDiscount ? 'success' : 'primary'}
           title={t('cardDiscount', { issuer: formatIssuer(discount.issuer), rate: discount.rate })}
           subtitle={formatCardDiscountConditions(discount)}
-          trailing={
+          detail={
             discount === appliedDiscount && (
               <Badge tone="success" icon="checkmark" label={t('applied')} />
             )

@@ -39,10 +39,10 @@ export function ProductHeadline({ line }) {
       <AppText role="heading" variant="title">
         {localizeField(product, 'name')}
       </AppText>
-      <Row gap={spacing.xs} isWrapping>
+      <Row gap={spacing.xs}>
         {rating && <Icon name="star" size={14} color="rating" />}
-        {rating && <AppText variant="captionStrong">{rating.average.toFixed(1)} ·</AppText>}
         <AppText variant="caption" color="textSecondary">
+          {rating && <AppText variant="captionStrong">{`${rating.average.toFixed(1)} · `}</AppText>}
           {facts.filter(Boolean).join(' · ')}
         </AppText>
       </Row>

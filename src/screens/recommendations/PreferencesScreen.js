@@ -14,6 +14,7 @@ import { CategoryTile } from './CategoryTile';
 import { HistoryControls } from './HistoryControls';
 
 function CategoryGrid({ categories, selectedIds, onChange }) {
+  const { t } = useTranslation('recommendations');
   const width = useIsStackedLayout() ? '100%' : '50%';
 
   function toggleCategory(categoryId) {
@@ -21,6 +22,7 @@ function CategoryGrid({ categories, selectedIds, onChange }) {
     onChange(selectedIds.includes(categoryId) ? otherIds : [...otherIds, categoryId]);
   }
 
+  if (categories.length === 0) return <Notice message={t('survey.noCategories')} />;
   return (
     <View style={styles.grid}>
       {categories.map((category) => (

@@ -1,16 +1,17 @@
 // A titled, horizontally scrolling row of product cards.
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ProductCard, Row, SectionHeader, Skeleton, SkeletonBlock } from '@/components';
-import { useIsStackedLayout } from '@/hooks/useTextScale';
+import { useTheme } from '@/context/ThemeContext';
 import { radius, spacing } from '@/theme';
 
 const MAX_CARD_COUNT = 10;
 const CARD_WIDTH = 148;
-const LARGE_TEXT_CARD_WIDTH = 212;
+// The next card then still shows at the edge of the narrowest screen.
+const MAX_CARD_WIDTH = 260;
 
 /** `cards` holds the props of each ProductCard. Without any, the rail renders nothing. */
 export function ProductRail({ title, action, cards }) {
-  const width = useIsStackedLayout() ? LARGE_TEXT_CARD_WIDTH : CARD_WIDTH;
+  const width = Math.min(CARD_WIDTH * useTheme().textScale, MAX_CARD_WIDTH);
   if (cards.length === 0) return null;
   return (
     <View role="group" aria-label={title}>

@@ -8,7 +8,7 @@ import { AppText, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
-import { radius, spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, radius, spacing } from '@/theme';
 
 const DayTab = memo(function DayTab({ dayKey, isToday, isSelected, onSelect }) {
   const { t } = useTranslation();
@@ -29,10 +29,18 @@ const DayTab = memo(function DayTab({ dayKey, isToday, isSelected, onSelect }) {
       style={[styles.tab, colorStyle]}
       onPress={() => onSelect(dayKey)}
     >
-      <AppText variant="captionStrong" color={isSelected ? 'onPrimary' : weekdayColor}>
+      <AppText
+        maxScale={MAX_BAR_TEXT_SCALE}
+        variant="captionStrong"
+        color={isSelected ? 'onPrimary' : weekdayColor}
+      >
         {isToday ? t('time.today') : formatDate(dayStart, 'weekday')}
       </AppText>
-      <AppText variant="section" color={isSelected ? 'onPrimary' : 'text'}>
+      <AppText
+        maxScale={MAX_BAR_TEXT_SCALE}
+        variant="section"
+        color={isSelected ? 'onPrimary' : 'text'}
+      >
         {Number(dayKey.slice(-2))}
       </AppText>
     </Touchable>

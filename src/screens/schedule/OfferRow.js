@@ -1,4 +1,4 @@
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { AppText, ProductImage, Row } from '@/components';
 import { useTheme } from '@/context/ThemeContext';
@@ -17,8 +17,8 @@ const RESERVED_WIDTH = 288;
 export function OfferRow({ slot, product, isCompact, label, header, children }) {
   const { localizeField } = useFormat();
   const { width } = useSafeAreaFrame();
-  const textScale = useTheme().textScale * useWindowDimensions().fontScale;
-  const isNarrow = width / Math.max(1, textScale) < MIN_WIDE_LAYOUT_WIDTH;
+  const { textScale } = useTheme();
+  const isNarrow = width / textScale < MIN_WIDE_LAYOUT_WIDTH;
   const imageSize =
     isNarrow || isCompact ? SMALL_IMAGE_SIZE : Math.min(MAX_IMAGE_SIZE, width - RESERVED_WIDTH);
   const name = localizeField(product, 'name');

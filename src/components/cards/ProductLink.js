@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { Icon, ItemRow, Touchable } from '@/components';
+import { Touchable } from '../buttons/Touchable';
+import { ItemRow } from './ItemRow';
 
 /** An ItemRow that opens its product, or calls `onPress` where one is given. */
 export function ProductLink({ product, onPress, ...rowProps }) {
@@ -7,11 +8,7 @@ export function ProductLink({ product, onPress, ...rowProps }) {
   const openProduct = () => navigation.push('Product', { productId: product.id });
   return (
     <Touchable onPress={onPress ?? openProduct}>
-      <ItemRow
-        product={product}
-        trailing={<Icon name="chevron-forward" size={18} color="textSecondary" />}
-        {...rowProps}
-      />
+      <ItemRow product={product} hasChevron {...rowProps} />
     </Touchable>
   );
 }
