@@ -50,7 +50,11 @@ test('a date with the wrong weekday is refused', () => {
 });
 
 test('impossible and incomplete dates are refused', () => {
-  assertRefused(parseDate, ['', '2028-02-30', '1월 8일', '1928-01-08', 'Total'], 'invalidDate');
+  assertRefused(
+    parseDate,
+    ['', '2028-02-30', '28.02.30', '1월 8일', '1928-01-08', 'Total'],
+    'invalidDate',
+  );
 });
 
 test('times are read in 24-hour, 12-hour, Korean and spreadsheet spellings', () => {

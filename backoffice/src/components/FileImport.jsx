@@ -97,7 +97,11 @@ export function FilePreview({ preview, columns }) {
         columns={[
           { header: t('row'), width: 48, renderCell: (row) => row.rowNumber },
           ...columns,
-          { header: t('result'), width: '38%', renderCell: (row) => <RowResult row={row} /> },
+          {
+            header: t('result'),
+            width: { base: '32%', md: '38%' },
+            renderCell: (row) => <RowResult row={row} />,
+          },
         ]}
       />
       {rows.length > shownCount && (

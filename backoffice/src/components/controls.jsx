@@ -6,7 +6,7 @@ import { IoSearchOutline } from 'react-icons/io5';
 /** A button of the page header. One on each page is `isPrimary`, and keeps its icon at any width. */
 export function HeaderButton({ icon: Icon, isPrimary = false, children, ...buttonProps }) {
   return (
-    <Button variant={isPrimary ? 'filled' : 'outline'} {...buttonProps}>
+    <Button variant={isPrimary ? 'filled' : 'outline'} px={{ base: 14, lg: 20 }} {...buttonProps}>
       <Box
         component={Icon}
         w={18}

@@ -1,6 +1,6 @@
 // Dates as spreadsheets and people write them.
 import { addDaysToKey, formatDate, getDayStart, LANGUAGES } from '@showcart/domain';
-import { format, isValid, parse } from 'date-fns';
+import { format, isMatch, isValid, parse } from 'date-fns';
 import { uniq } from 'es-toolkit';
 import { FileFault } from './FileFault.js';
 
@@ -13,6 +13,7 @@ const REFERENCE_DATE = new Date(2050, 0, 1);
 const WEEKDAY_PATTERN =
   /\( ?([월화수목금토일])(?:요일)? ?\)|([월화수목금토일])요일|\(?\b(mon|tue|wed|thu|fri|sat|sun)[a-z]*\)?/i;
 const MIDNIGHT_PATTERN = /[T ](0?0:00(:00(\.0+)?)?|12:00(:00)? AM|오전 12:00(:00)?)$/i;
+const SHORT_YEAR_FIRST_PATTERN = /^[2-9]\d \d\d? \d\d?$/;
 
 const FORMATS_BY_ORDER = {
   yearFirst: ['yy M d'],
@@ -36,6 +37,9 @@ function simplifyDate(text) {
 /** Returns the distinct day keys, within the accepted range, that `text` has under `formats`. */
 function listReadings(text, formats) {
   const simplifiedText = simplifyDate(text);
+  // 28.02.30 is a mistyped day in 2028 more often than it is 28 February 2030.
+  if (SHORT_YEAR_FIRST_PATTERN.test(simplifiedText) && !isMatch(simplifiedText, 'yy M d'))
+    return [];
   const dayKeys = /^\d{5}$/.test(simplifiedText)
     ? [addDaysToKey(SERIAL_EPOCH_DAY_KEY, Number(simplifiedText))]
     : formats
@@ -61,9 +65,9 @@ export function detectDateOrder(texts) {
 // A mismatch usually means a wrong year, or a sheet copied from an earlier week.
 function assertWeekdayMatches(text, dayKey) {
   const weekday = text.match(WEEKDAY_PATTERN)?.slice(1).find(Boolean).toLowerCase();
-  const isMatch = (language) =>
+  const isWeekdayIn = (language) =>
     formatDate(getDayStart(dayKey), 'weekday', language).toLowerCase() === weekday;
-  if (weekday && !LANGUAGES.some(isMatch)) throw new FileFault('wrongWeekday', { text });
+  if (weekday && !LANGUAGES.some(isWeekdayIn)) throw new FileFault('wrongWeekday', { text });
 }
 
 /** Returns the day key of `text`. Throws a FileFault unless it has exactly one reading. */

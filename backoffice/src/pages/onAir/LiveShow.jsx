@@ -1,5 +1,5 @@
 // The show on air, with its sales and the stock left.
-import { Badge, Button, Group, Progress, SimpleGrid, Stack, Text, Title } from '@mantine/core';
+import { Badge, Button, Group, Progress, Stack, Text, Title } from '@mantine/core';
 import { findSlotOffer, formatNumber, listSlotOffers, SECOND_MS } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -45,6 +45,7 @@ function Figure({ label, value, formatValue = formatNumber, children }) {
       role="group"
       aria-label={label}
       justify="space-between"
+      flex="auto"
       gap={0}
       px={16}
       py={12}
@@ -102,7 +103,7 @@ function ShowDetails({ slot, products, now }) {
           <TimeLeft slot={slot} />
         </Stack>
       </Group>
-      <SimpleGrid cols={{ base: 1, xs: 3 }} spacing={12} mt={4}>
+      <Group gap={12} mt={4}>
         <Figure label={t('live.quantity')} value={sales?.quantity} />
         <Figure label={t('live.amount')} value={sales?.amount} formatValue={formatWon} />
         <Figure label={t('live.stock')} value={getStock(featuredProduct)}>
@@ -115,7 +116,7 @@ function ShowDetails({ slot, products, now }) {
             {t('live.adjust')}
           </Button>
         </Figure>
-      </SimpleGrid>
+      </Group>
       {companions.map((product) => (
         <Group key={product.id} justify="space-between" wrap="nowrap">
           <ProductLabel

@@ -48,7 +48,7 @@ function usePreviewColumns() {
   }
 
   return [
-    { header: t('import.time'), width: 140, renderCell: renderPeriod },
+    { header: t('import.time'), isNoWrap: true, renderCell: renderPeriod },
     { header: t('slot.product'), renderCell: renderProduct },
     { header: t('slot.livePrice'), align: 'right', isNoWrap: true, renderCell: renderPrice },
   ];
