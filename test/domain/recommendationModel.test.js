@@ -74,6 +74,25 @@ test('the ranker recovers the log odds of a single feature', () => {
   assert.equal(weight.toFixed(2), Math.log(3).toFixed(2));
 });
 
+test('the ranker finds the same weight where the Hessian comes from a sample', () => {
+  const examples = range(2000).map((index) => ({
+    features: [Float32Array.of(1, 0)],
+    targets: index % 5 === 0 ? Float32Array.of(0, 1) : Float32Array.of(1, 0),
+  }));
+
+  const [weight] = fitWeights({ examples, priors: [0], regularization: 1e-6 });
+
+  assert.equal(weight.toFixed(2), Math.log(4).toFixed(2));
+});
+
+test('the ranker keeps the prior of a null column', () => {
+  const examples = [{ features: [null, Float32Array.of(1, 0)], targets: Float32Array.of(3, 1) }];
+
+  const [weight] = fitWeights({ examples, priors: [0.5, 0], regularization: 1 });
+
+  assert.equal(weight, 0.5);
+});
+
 test('the ranker keeps its priors without examples', () => {
   assert.deepEqual(fitWeights({ examples: [], priors: [0.5, -1], regularization: 1 }), [0.5, -1]);
 });

@@ -1,32 +1,29 @@
-// Reciprocal rank fusion.
-import { sumBy } from 'es-toolkit';
+// Reciprocal rank fusion. `rankings` is `[{ weight, entries }]`.
 import { getRankScore } from '../../domain/index.js';
 
-function findStrongestReason(contributions) {
-  for (const { getReason } of contributions.toSorted(
-    (first, second) => second.score - first.score,
-  )) {
-    const reason = getReason();
+/** Returns a Map from each item id to its score. */
+export function fuseRankings(rankings) {
+  const scoresById = new Map();
+  for (const { weight, entries } of rankings) {
+    entries.forEach(({ itemId }, index) => {
+      scoresById.set(itemId, (scoresById.get(itemId) ?? 0) + weight * getRankScore(index));
+    });
+  }
+  return scoresById;
+}
+
+/** The reason of the ranking that gave `itemId` most, among those that have one. */
+export function findStrongestReason(rankings, itemId) {
+  const contributions = [];
+  for (const { weight, entries } of rankings) {
+    const index = entries.findIndex((entry) => entry.itemId === itemId);
+    if (index !== -1)
+      contributions.push({ score: weight * getRankScore(index), entry: entries[index] });
+  }
+  contributions.sort((first, second) => second.score - first.score);
+  for (const { entry } of contributions) {
+    const reason = entry.getReason();
     if (reason) return reason;
   }
   return null;
-}
-
-/**
- * `rankings` is `[{ weight, entries }]`. Returns `{ itemId, score, getReason }` for each item, with
- * the reason of the ranking that gave it most.
- */
-export function fuseRankings(rankings) {
-  const contributionsById = new Map();
-  for (const { weight, entries } of rankings) {
-    entries.forEach(({ itemId, getReason }, index) => {
-      if (!contributionsById.has(itemId)) contributionsById.set(itemId, []);
-      contributionsById.get(itemId).push({ score: weight * getRankScore(index), getReason });
-    });
-  }
-  return Array.from(contributionsById, ([itemId, contributions]) => ({
-    itemId,
-    score: sumBy(contributions, (contribution) => contribution.score),
-    getReason: () => findStrongestReason(contributions),
-  }));
 }

@@ -65,6 +65,6 @@ export function rankRepeatPurchases({ items, indexByItemId, statistics }, events
   return summarizeEvents(events, indexByItemId)
     .filter(isPurchased)
     .filter((interaction) => isRepeatPurchase(interaction) || isOftenRepeated(interaction.item))
-    .sort((first, second) => second.purchaseTimes.length - first.purchaseTimes.length)
+    .sort((first, second) => second.purchaseCount - first.purchaseCount)
     .map(({ item }) => ({ itemId: items[item].id, getReason: () => ({ type: 'buyAgain' }) }));
 }

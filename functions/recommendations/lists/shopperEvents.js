@@ -9,16 +9,18 @@ const MAX_CLOCK_SKEW_MS = HOUR_MS;
 
 /** Returns `{ itemId, type, at }` in time order, without what "Clear my history" covers. */
 export function listShopperEvents({ history, orders }, now) {
-  const views = listViews(history)
-    .filter(({ at }) => Number.isInteger(at) && at <= now + MAX_CLOCK_SKEW_MS)
-    .map(({ productId, at }) => ({ itemId: productId, type: 'view', at: Math.min(at, now) }));
-  const purchases = orders
-    .filter(({ status }) => FULFILMENT_STATUSES.includes(status))
-    .filter(({ createdAt }) => createdAt > (history.clearedAt ?? 0))
-    .flatMap(({ items, createdAt }) =>
-      items.map(({ productId }) => ({ itemId: productId, type: 'purchase', at: createdAt })),
-    );
-  return [...views, ...purchases]
-    .filter(({ at }) => at >= now - HISTORY_PERIOD_MS)
-    .sort((first, second) => first.at - second.at);
+  const events = [];
+  function addEvent(itemId, type, at) {
+    if (at >= now - HISTORY_PERIOD_MS) events.push({ itemId, type, at });
+  }
+
+  for (const { productId, at } of listViews(history)) {
+    if (!Number.isInteger(at) || at > now + MAX_CLOCK_SKEW_MS) continue;
+    addEvent(productId, 'view', Math.min(at, now));
+  }
+  for (const { status, createdAt, items } of orders) {
+    if (!FULFILMENT_STATUSES.includes(status) || createdAt <= (history.clearedAt ?? 0)) continue;
+    for (const { productId } of items) addEvent(productId, 'purchase', createdAt);
+  }
+  return events.sort((first, second) => first.at - second.at);
 }

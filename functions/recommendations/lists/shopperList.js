@@ -7,7 +7,7 @@ import {
   mergeProductUpdates,
   orderEntries,
 } from '../../domain/index.js';
-import { fuseRankings } from './fuseRankings.js';
+import { findStrongestReason, fuseRankings } from './fuseRankings.js';
 import { createRankingsBuilder } from './shopperRankings.js';
 
 const LIST_LENGTH = 30;
@@ -28,15 +28,17 @@ export function createListBuilder(snapshot, updates = null) {
   const buildRankings = createRankingsBuilder(snapshot, productsById);
 
   function buildEntries(shopper, now) {
-    const entries = fuseRankings(buildRankings(shopper, now)).map(
-      ({ itemId, score, getReason }) => ({ product: productsById.get(itemId), score, getReason }),
+    const rankings = buildRankings(shopper, now);
+    const entries = [];
+    fuseRankings(rankings).forEach((score, id) =>
+      entries.push({ product: productsById.get(id), score }),
     );
     return orderEntries(entries)
       .slice(0, LIST_LENGTH)
-      .map(({ product, score, getReason }) => ({
+      .map(({ product, score }) => ({
         product,
         score,
-        reason: toStoredReason(getReason(), sourcesById),
+        reason: toStoredReason(findStrongestReason(rankings, product.id), sourcesById),
       }));
   }
 

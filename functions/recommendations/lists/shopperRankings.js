@@ -32,6 +32,7 @@ export function createRankingsBuilder({ model, scheduledIds, premiereIds }, prod
   const rankItems = createItemRanker(model);
   const onSaleProducts = [...productsById.values()].filter((product) => isPurchasable(product));
   const onSaleIds = new Set(onSaleProducts.map((product) => product.id));
+  const isOnSaleByItem = model.items.map(({ id }) => onSaleIds.has(id));
   const getTokenizedItem = memoize((productId) => {
     const item = toModelItem(productsById.get(productId));
     return { ...item, tokens: tokenizeName(item.name) };
@@ -51,7 +52,8 @@ export function createRankingsBuilder({ model, scheduledIds, premiereIds }, prod
 
     const excludedIds = new Set([...history.hiddenProductIds, ...listJustBoughtIds(orders, now)]);
     const isOffered = (productId) => onSaleIds.has(productId) && !excludedIds.has(productId);
-    const isEligible = (item) => isOffered(model.items[item].id);
+    const excludedItems = new Set([...excludedIds].map((id) => model.indexByItemId.get(id)));
+    const isEligible = (item) => isOnSaleByItem[item] && !excludedItems.has(item);
 
     const general = rankItems({ events, now, categoryIds: preferredCategories, isEligible });
     const personal = general.filter((entry) => entry.isPersonal);

@@ -1,15 +1,16 @@
 // What all shoppers did before a moment, as graphs and counts that hold no shopper id.
 import { sum } from 'es-toolkit';
 import { BASKET_GRAPH, CO_PURCHASE_GRAPH, HISTORY, SIMILAR_SHOPPERS } from './constants.js';
-import { getDecay, splitIntoBaskets, summarizeEvents } from './history.js';
+import { getDecay, getInteractionWeight, splitIntoBaskets, summarizeEvents } from './history.js';
 import { buildCoOccurrenceGraph } from './itemGraphs.js';
-import { countInteractions, createItemStatistics } from './itemStatistics.js';
+import { countInteractions, countSales, createItemStatistics } from './itemStatistics.js';
 import { getTokenShares } from './names.js';
 import { createMatrixBuilder, getRowLength, mapMatrix, transposeMatrix } from './sparseMatrix.js';
 
 function addDecayedRow(builder, interactions, now, halfLife) {
-  for (const { item, weight, lastAt } of interactions.slice(0, HISTORY.maxItemCount)) {
-    builder.addEntry(item, weight * getDecay(now - lastAt, halfLife));
+  for (const interaction of interactions.slice(0, HISTORY.maxItemCount)) {
+    const decay = getDecay(now - interaction.lastEvent.at, halfLife);
+    builder.addEntry(interaction.item, getInteractionWeight(interaction) * decay);
   }
   builder.endRow();
 }
@@ -32,6 +33,7 @@ export function buildBehaviour({ indexByItemId, itemTokens }, histories, now) {
   for (const events of pastHistories) {
     const interactions = summarizeEvents(events, indexByItemId);
     countInteractions(statistics, interactions, now);
+    countSales(statistics, events, indexByItemId, now);
     addDecayedRow(coPurchaseRows, interactions, now, CO_PURCHASE_GRAPH.halfLife);
     addDecayedRow(shopperRows, interactions, now, Infinity);
     addDecayedRow(recentShopperRows, interactions, now, SIMILAR_SHOPPERS.halfLife);

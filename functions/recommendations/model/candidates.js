@@ -19,15 +19,6 @@ function listTopCategories({ items }, { sources }) {
     .slice(0, CANDIDATES.categoryCount);
 }
 
-function takeMatches(values, count, isMatch) {
-  const matches = [];
-  for (const value of values) {
-    if (matches.length === count) break;
-    if (isMatch(value)) matches.push(value);
-  }
-  return matches;
-}
-
 /**
  * Returns `selectCandidates({ events, now, categoryIds, isEligible })`. Candidates are items that
  * the shopper has not bought and that pass `isEligible(item)`; `categoryIds` are always covered.
@@ -44,23 +35,33 @@ export function createCandidateSelector(model) {
   return function selectCandidates({ events, now, categoryIds = [], isEligible = () => true }) {
     const profile = buildProfile(model, events, now);
     const signals = computeSignals(profile);
-    const isCandidate = (item) => !profile.purchasedItems.has(item) && isEligible(item);
+    const candidateSet = new Set();
 
-    const lists = [
-      profile.sources.map((source) => source.item),
-      ...SIGNAL_NAMES.map((name) => signals[name].selectTop(CANDIDATES.perSignal)),
-      takeMatches(trendingItems, CANDIDATES.trending, isCandidate),
-      ...[...categoryIds, ...listTopCategories(model, profile)].map((categoryId) =>
-        takeMatches(trendingByCategory.get(categoryId) ?? [], CANDIDATES.perCategory, isCandidate),
-      ),
-    ];
-    const listedItems = new Set();
-    for (const list of lists) list.forEach((item) => listedItems.add(item));
-    const candidates = [...listedItems].filter(isCandidate);
+    /** Takes the first `maxCount` eligible `items`, whether or not they are candidates already. */
+    function addCandidates(items, maxCount = items.length) {
+      let count = 0;
+      for (const item of items) {
+        if (count === maxCount) return;
+        if (!candidateSet.has(item)) {
+          if (profile.purchasedItems.has(item) || !isEligible(item)) continue;
+          candidateSet.add(item);
+        }
+        count += 1;
+      }
+    }
+
+    addCandidates(profile.sources.map((source) => source.item));
+    for (const name of SIGNAL_NAMES) addCandidates(signals[name].selectTop(CANDIDATES.perSignal));
+    addCandidates(trendingItems, CANDIDATES.trending);
+    for (const categoryId of [...categoryIds, ...listTopCategories(model, profile)]) {
+      addCandidates(trendingByCategory.get(categoryId) ?? [], CANDIDATES.perCategory);
+    }
+
+    const candidates = [...candidateSet];
     return {
       profile,
       candidates,
-      features: computeFeatures({ profile, signals }, candidates),
+      features: computeFeatures({ profile, signals, candidates }),
     };
   };
 }

@@ -5,14 +5,16 @@ import { SHORTLIST_LENGTH, TRAINING } from './constants.js';
 import { FEATURES } from './features/index.js';
 import { fitWeights, scoreCandidates } from './ranker.js';
 
-function sortRows(features, weights, rows = range(features[0].length)) {
-  const scores = scoreCandidates(features, weights);
+function sortRows(scores, rows = range(scores.length)) {
   return rows.sort((first, second) => scores[second] - scores[first]);
 }
 
 function toShortlistExample({ features, targets }, weights) {
-  const rows = sortRows(features, weights).slice(0, SHORTLIST_LENGTH);
-  const selectRows = (column) => new Float32Array(rows.map((row) => column[row]));
+  const rows = sortRows(scoreCandidates(features, weights, targets.length)).slice(
+    0,
+    SHORTLIST_LENGTH,
+  );
+  const selectRows = (column) => column && new Float32Array(rows.map((row) => column[row]));
   return { features: features.map(selectRows), targets: selectRows(targets) };
 }
 
@@ -33,8 +35,9 @@ export function fitCascade(examples) {
 }
 
 /** Returns the candidates' row indexes, best first. */
-export function rankCandidates(features, { weights, shortlistWeights }) {
-  const rows = sortRows(features, weights);
-  const shortlist = sortRows(features, shortlistWeights, rows.slice(0, SHORTLIST_LENGTH));
+export function rankCandidates(features, { weights, shortlistWeights }, rowCount) {
+  const rows = sortRows(scoreCandidates(features, weights, rowCount));
+  const shortlistScores = scoreCandidates(features, shortlistWeights, rowCount);
+  const shortlist = sortRows(shortlistScores, rows.slice(0, SHORTLIST_LENGTH));
   return [...shortlist, ...rows.slice(SHORTLIST_LENGTH)];
 }

@@ -12,43 +12,58 @@ export function getDecay(ageMs, halfLifeDays) {
   return Math.exp(-Math.LN2 * Math.min(ageMs / DAY_MS / halfLifeDays, MAX_HALF_LIFE_COUNT));
 }
 
+function createInteraction(item, lastEvent) {
+  return {
+    item,
+    firstEvent: lastEvent,
+    lastEvent,
+    purchaseCount: 0,
+    firstPurchase: null,
+    lastPurchase: null,
+    viewCount: 0,
+    lastView: null,
+  };
+}
+
 /**
- * Returns `{ item, weight, firstAt, lastAt, purchaseTimes, viewTimes }` for each known item, latest
- * first. `events` are in time order. Repeating an event never raises `weight`.
+ * Returns an interaction for each known item, latest first. `events` are in time order. An
+ * interaction's `firstEvent`, `lastPurchase` and the like are events, or null where there is none.
  */
 export function summarizeEvents(events, indexByItemId) {
   const interactions = new Map();
-  for (const { itemId, type, at } of events) {
-    const item = indexByItemId.get(itemId);
+  for (const event of events.toReversed()) {
+    const item = indexByItemId.get(event.itemId);
     if (item === undefined) continue;
-    if (!interactions.has(item)) {
-      interactions.set(item, {
-        item,
-        weight: VIEW_WEIGHT,
-        firstAt: at,
-        lastAt: at,
-        purchaseTimes: [],
-        viewTimes: [],
-      });
+    let interaction = interactions.get(item);
+    if (!interaction) {
+      interaction = createInteraction(item, event);
+      interactions.set(item, interaction);
     }
-    const interaction = interactions.get(item);
-    interaction.lastAt = at;
-    if (type === 'purchase') {
-      interaction.weight = 1;
-      interaction.purchaseTimes.push(at);
+    interaction.firstEvent = event;
+    if (event.type === 'purchase') {
+      interaction.purchaseCount += 1;
+      interaction.firstPurchase = event;
+      interaction.lastPurchase ??= event;
     } else {
-      interaction.viewTimes.push(at);
+      interaction.viewCount += 1;
+      interaction.lastView ??= event;
     }
   }
-  return [...interactions.values()].sort((first, second) => second.lastAt - first.lastAt);
+  return [...interactions.values()];
 }
 
-export function isPurchased({ purchaseTimes }) {
-  return purchaseTimes.length > 0;
+export function isPurchased({ purchaseCount }) {
+  return purchaseCount > 0;
 }
 
-export function isRepeatPurchase({ purchaseTimes }) {
-  return purchaseTimes.at(-1) - purchaseTimes[0] >= MIN_REPEAT_INTERVAL_MS;
+/** Repeating an event never raises it. */
+export function getInteractionWeight(interaction) {
+  return isPurchased(interaction) ? 1 : VIEW_WEIGHT;
+}
+
+/** For an interaction that has a purchase. */
+export function isRepeatPurchase({ firstPurchase, lastPurchase }) {
+  return lastPurchase.at - firstPurchase.at >= MIN_REPEAT_INTERVAL_MS;
 }
 
 /** Splits `events`, in time order, into the events of each visit. */

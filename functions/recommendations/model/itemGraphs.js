@@ -1,4 +1,4 @@
-// Item-to-item graphs: each row holds an item's nearest neighbours, in index order.
+// Item-to-item graphs: each row holds an item's nearest neighbours.
 import { ScoreAccumulator } from './ScoreAccumulator.js';
 import {
   createMatrixBuilder,
@@ -19,7 +19,7 @@ export function buildNeighbourGraph(itemGroups, groupItems, { neighbourCount, ma
     forEachInRow(itemGroups, item, (group, weight) =>
       accumulator.addRow(groupItems, group, weight, maxGroupSize),
     );
-    for (const neighbour of accumulator.selectTop(neighbourCount + 1).sort()) {
+    for (const neighbour of accumulator.selectTop(neighbourCount + 1)) {
       if (neighbour !== item) builder.addEntry(neighbour, accumulator.scores[neighbour]);
     }
     builder.endRow();

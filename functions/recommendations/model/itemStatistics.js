@@ -34,30 +34,32 @@ function addToTrends(trends, halfLives, item, ageMs) {
 }
 
 function countPurchases(statistics, interaction, now) {
-  const { item, purchaseTimes } = interaction;
+  const { item, firstPurchase, lastPurchase } = interaction;
   statistics.buyerCounts[item] += 1;
   if (isRepeatPurchase(interaction)) statistics.repeatBuyerCounts[item] += 1;
-  addToTrends(
-    statistics.purchaseTrends,
-    TRENDS.purchaseHalfLives,
-    item,
-    now - purchaseTimes.at(-1),
-  );
-  statistics.newBuyerTrend[item] += getDecay(now - purchaseTimes[0], TRENDS.newBuyerHalfLife);
-  for (const at of purchaseTimes) statistics.salesByPeriod[getPeriod(now - at)][item] += 1;
+  addToTrends(statistics.purchaseTrends, TRENDS.purchaseHalfLives, item, now - lastPurchase.at);
+  statistics.newBuyerTrend[item] += getDecay(now - firstPurchase.at, TRENDS.newBuyerHalfLife);
+}
+
+/** Adds every purchase of one shopper, repeats included. */
+export function countSales({ salesByPeriod }, events, indexByItemId, now) {
+  for (const { itemId, type, at } of events) {
+    const item = indexByItemId.get(itemId);
+    if (type === 'purchase' && item !== undefined) salesByPeriod[getPeriod(now - at)][item] += 1;
+  }
 }
 
 /** Adds one shopper's interactions. */
 export function countInteractions(statistics, interactions, now) {
   const logHistoryLength = Math.log(interactions.length);
   for (const interaction of interactions) {
-    const { item, firstAt, viewTimes } = interaction;
+    const { item, firstEvent, lastView } = interaction;
     statistics.shopperCounts[item] += 1;
     statistics.logHistoryLengthTotals[item] += logHistoryLength;
-    statistics.firstSeenTimes[item] = Math.min(statistics.firstSeenTimes[item], firstAt);
+    statistics.firstSeenTimes[item] = Math.min(statistics.firstSeenTimes[item], firstEvent.at);
     if (isPurchased(interaction)) countPurchases(statistics, interaction, now);
-    if (viewTimes.length > 0) {
-      addToTrends(statistics.viewTrends, TRENDS.viewHalfLives, item, now - viewTimes.at(-1));
+    if (lastView) {
+      addToTrends(statistics.viewTrends, TRENDS.viewHalfLives, item, now - lastView.at);
     }
   }
 }

@@ -1,7 +1,7 @@
 // What the signals and features need to know about one shopper.
 import { sumBy } from 'es-toolkit';
 import { HISTORY } from './constants.js';
-import { getDecay, isPurchased, summarizeEvents } from './history.js';
+import { getDecay, getInteractionWeight, isPurchased, summarizeEvents } from './history.js';
 
 /** Maps each category to its share of the sources. `weighting` is "longWeight" or "shortWeight". */
 export function getCategoryShares(items, sources, weighting) {
@@ -15,19 +15,21 @@ export function getCategoryShares(items, sources, weighting) {
   return shares;
 }
 
-function toSource({ item, weight, lastAt, purchaseTimes }, lastVisitAt) {
-  const repeatFactor = Math.sqrt(Math.max(1, purchaseTimes.length));
+function toSource(interaction, lastVisitAt) {
+  const weight = getInteractionWeight(interaction);
+  const repeatFactor = Math.sqrt(Math.max(1, interaction.purchaseCount));
+  const ageMs = lastVisitAt - interaction.lastEvent.at;
   return {
-    item,
-    longWeight: weight * repeatFactor * getDecay(lastVisitAt - lastAt, HISTORY.longHalfLife),
-    shortWeight: weight * getDecay(lastVisitAt - lastAt, HISTORY.shortHalfLife),
+    item: interaction.item,
+    longWeight: weight * repeatFactor * getDecay(ageMs, HISTORY.longHalfLife),
+    shortWeight: weight * getDecay(ageMs, HISTORY.shortHalfLife),
   };
 }
 
 /** `events` are one shopper's, in time order. `sources` are the items that signals start from. */
 export function buildProfile({ indexByItemId }, events, now) {
   const interactions = summarizeEvents(events, indexByItemId);
-  const lastVisitAt = interactions[0]?.lastAt ?? now;
+  const lastVisitAt = interactions[0]?.lastEvent.at ?? now;
   const viewedInteractions = interactions.filter((interaction) => !isPurchased(interaction));
   return {
     now,
@@ -38,9 +40,9 @@ export function buildProfile({ indexByItemId }, events, now) {
     purchases: events.filter((event) => event.type === 'purchase'),
     purchasedItems: new Set(interactions.filter(isPurchased).map(({ item }) => item)),
     viewsByItem: new Map(
-      viewedInteractions.map(({ item, lastAt, viewTimes }, index) => [
+      viewedInteractions.map(({ item, lastView, viewCount }, index) => [
         item,
-        { item, lastAt, count: viewTimes.length, index },
+        { item, lastAt: lastView.at, count: viewCount, index },
       ]),
     ),
   };

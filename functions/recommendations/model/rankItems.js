@@ -1,7 +1,7 @@
 // Ranks items for one shopper with a trained model.
 import { createCandidateSelector } from './candidates.js';
 import { rankCandidates } from './cascade.js';
-import { buildReason, findStrongestEvidence } from './reasons.js';
+import { createReasonBuilder, findStrongestEvidence } from './reasons.js';
 
 /**
  * Returns `rankItems({ events, now, categoryIds?, isEligible? })`, which lists items that the
@@ -9,18 +9,19 @@ import { buildReason, findStrongestEvidence } from './reasons.js';
  */
 export function createItemRanker(model) {
   const selectCandidates = createCandidateSelector(model);
+  const buildReason = createReasonBuilder(model);
 
   return function rankItems(request) {
     const { profile, candidates, features } = selectCandidates(request);
-    const evidence = findStrongestEvidence(features, model.cascade.weights);
-    return rankCandidates(features, model.cascade).map((row) => {
+    const evidence = findStrongestEvidence(features, model.cascade.weights, candidates.length);
+    return rankCandidates(features, model.cascade, candidates.length).map((row) => {
       const item = candidates[row];
       return {
         itemId: model.items[item].id,
         categoryId: model.items[item].categoryId,
         isPersonal: evidence[row] !== null,
         // Deferred, because it searches the history and most candidates are never shown.
-        getReason: () => buildReason(model, profile, item, evidence[row]),
+        getReason: () => buildReason(profile, item, evidence[row]),
       };
     });
   };

@@ -1,23 +1,27 @@
 // A linear softmax ranker, fitted by Newton's method.
 // An example is `{ features, targets }`: a column for each feature and a target for each candidate.
+// A null column stands for zeros, such as the view features of a shopper with no views.
 import { sum, sumBy } from 'es-toolkit';
 import { computeDotProduct, solveLinearSystem } from './linearAlgebra.js';
+import { sampleEvenly } from './sampling.js';
 
 const MAX_ITERATION_COUNT = 12;
+const MAX_HESSIAN_EXAMPLE_COUNT = 400;
 const MIN_STEP_SIZE = 1 / 64;
 const RELATIVE_TOLERANCE = 2e-3;
 
-export function scoreCandidates(features, weights) {
-  const scores = new Float64Array(features[0].length);
+export function scoreCandidates(features, weights, rowCount) {
+  const scores = new Float64Array(rowCount);
   features.forEach((column, feature) => {
+    if (column === null) return;
     const weight = weights[feature];
     for (let row = 0; row < scores.length; row += 1) scores[row] += weight * column[row];
   });
   return scores;
 }
 
-function computeProbabilities(features, weights) {
-  const scores = scoreCandidates(features, weights);
+function computeProbabilities({ features, targets }, weights) {
+  const scores = scoreCandidates(features, weights, targets.length);
   const probabilities = new Float32Array(scores.length);
   let maxScore = -Infinity;
   for (const score of scores) maxScore = Math.max(maxScore, score);
@@ -31,7 +35,7 @@ function computeProbabilities(features, weights) {
 }
 
 function computeCrossEntropy({ features, targets }, weights) {
-  const probabilities = computeProbabilities(features, weights);
+  const probabilities = computeProbabilities({ features, targets }, weights);
   let crossEntropy = 0;
   for (let row = 0; row < targets.length; row += 1) {
     if (targets[row] > 0) crossEntropy -= targets[row] * Math.log(probabilities[row]);
@@ -46,32 +50,51 @@ function computeLoss({ examples, priors, regularization }, weights) {
   return crossEntropy + (regularization / 2) * squaredDistance;
 }
 
-function addDerivatives({ features, targets }, weights, gradient, hessian) {
-  const probabilities = computeProbabilities(features, weights);
-  const targetTotal = sum(targets);
+function computeGradient({ examples, priors, regularization }, weights) {
+  const gradient = weights.map((weight, feature) => regularization * (weight - priors[feature]));
+  for (const { features, targets } of examples) {
+    const targetTotal = sum(targets);
+    const residuals = computeProbabilities({ features, targets }, weights);
+    for (let row = 0; row < targets.length; row += 1) {
+      residuals[row] = targetTotal * residuals[row] - targets[row];
+    }
+    features.forEach((column, feature) => {
+      if (column !== null) gradient[feature] += computeDotProduct(column, residuals);
+    });
+  }
+  return gradient;
+}
+
+function addToHessian(hessian, { features, targets }, weights, exampleWeight) {
+  const probabilities = computeProbabilities({ features, targets }, weights);
+  const scale = exampleWeight * sum(targets);
   const deviations = new Float32Array(targets.length);
-  // Many columns are all zero, such as the view features of a shopper with no views.
   const nonZeroFeatures = [];
   features.forEach((column, feature) => {
-    if (computeDotProduct(column, column) === 0) return;
+    if (column === null) return;
     nonZeroFeatures.push(feature);
     const mean = computeDotProduct(column, probabilities);
-    gradient[feature] += targetTotal * mean - computeDotProduct(column, targets);
     for (let row = 0; row < column.length; row += 1) {
       deviations[row] = probabilities[row] * (column[row] - mean);
     }
     for (const other of nonZeroFeatures) {
-      hessian[feature][other] += targetTotal * computeDotProduct(deviations, features[other]);
+      hessian[feature][other] += scale * computeDotProduct(deviations, features[other]);
       hessian[other][feature] = hessian[feature][other];
     }
   });
 }
 
-function computeNewtonStep({ examples, priors, regularization }, weights) {
-  const gradient = weights.map((weight, feature) => regularization * (weight - priors[feature]));
+/** From a sample, since it is the costly part. The gradient is exact, so the optimum is the same. */
+function estimateHessian({ examples, regularization }, weights) {
   const hessian = weights.map((_, feature) => weights.map(() => 0).with(feature, regularization));
-  for (const example of examples) addDerivatives(example, weights, gradient, hessian);
-  return solveLinearSystem(hessian, gradient);
+  const sample = sampleEvenly(examples, MAX_HESSIAN_EXAMPLE_COUNT);
+  for (const example of sample)
+    addToHessian(hessian, example, weights, examples.length / sample.length);
+  return hessian;
+}
+
+function computeNewtonStep(problem, weights) {
+  return solveLinearSystem(estimateHessian(problem, weights), computeGradient(problem, weights));
 }
 
 /** Halves the Newton step until it lowers the loss. Returns `current` if no step does. */

@@ -3,7 +3,7 @@ import { maxBy } from 'es-toolkit';
 import { FEATURES } from './features/index.js';
 import { getPopularity } from './itemStatistics.js';
 import { scoreCandidates } from './ranker.js';
-import { getEntry } from './sparseMatrix.js';
+import { forEachInRow, transposeMatrix } from './sparseMatrix.js';
 
 // Evidence that adds less than this to the score did not put the item in the list.
 const MIN_CONTRIBUTION = 0.2;
@@ -18,8 +18,7 @@ const EVIDENCE_SCALES = {
 };
 
 /** Returns, for each candidate, the evidence whose features added most to its score, or null. */
-export function findStrongestEvidence(features, weights) {
-  const rowCount = features[0].length;
+export function findStrongestEvidence(features, weights, rowCount) {
   const strongestEvidence = new Array(rowCount).fill(null);
   const maxContributions = new Float64Array(rowCount).fill(MIN_CONTRIBUTION);
   for (const [evidence, scale] of Object.entries(EVIDENCE_SCALES)) {
@@ -27,6 +26,7 @@ export function findStrongestEvidence(features, weights) {
     const contributions = scoreCandidates(
       features.filter(isEvidenceFeature),
       weights.filter(isEvidenceFeature),
+      rowCount,
     );
     for (let row = 0; row < rowCount; row += 1) {
       if (scale * contributions[row] <= maxContributions[row]) continue;
@@ -37,40 +37,60 @@ export function findStrongestEvidence(features, weights) {
   return strongestEvidence;
 }
 
-function findStrongestSource({ sources }, getLinkStrength) {
-  return maxBy(
-    sources,
-    ({ item, longWeight, shortWeight }) => (longWeight + shortWeight) * getLinkStrength(item),
-  ).item;
+/** Returns `findSource(sources, item)`. Row `item` of each graph holds the links that lead to it. */
+function createSourceFinder(inboundGraphs) {
+  const sourceWeights = new Float64Array(inboundGraphs[0].rowCount);
+  return function findSource(sources, item) {
+    for (const source of sources)
+      sourceWeights[source.item] = source.longWeight + source.shortWeight;
+    const strengths = new Map();
+    for (const graph of inboundGraphs) {
+      forEachInRow(graph, item, (other, value) => {
+        if (sourceWeights[other] === 0) return;
+        strengths.set(other, (strengths.get(other) ?? 0) + sourceWeights[other] * value);
+      });
+    }
+    for (const source of sources) sourceWeights[source.item] = 0;
+    return maxBy([...strengths.keys()], (other) => strengths.get(other));
+  };
 }
 
-/** Returns `{ type, sourceId?, categoryId? }`, or null for an item that only fills the list. */
-export function buildReason(model, profile, item, evidence) {
-  const { items, coPurchaseGraph, basketGraph, nameGraph } = model;
-  switch (evidence) {
-    case 'coOccurrence': {
-      const source = findStrongestSource(
-        profile,
-        (other) => getEntry(coPurchaseGraph, other, item) + getEntry(basketGraph, other, item),
-      );
-      const type = profile.purchasedItems.has(source) ? 'goesWith' : 'viewedWith';
-      return { type, sourceId: items[source].id };
+/**
+ * Returns `buildReason(profile, item, evidence)`, which gives `{ type, sourceId?, categoryId? }`, or
+ * null for an item that only fills the list.
+ */
+export function createReasonBuilder({
+  items,
+  statistics,
+  coPurchaseGraph,
+  basketGraph,
+  nameGraph,
+}) {
+  const findCoOccurrenceSource = createSourceFinder(
+    [coPurchaseGraph, basketGraph].map(transposeMatrix),
+  );
+  const findNameSource = createSourceFinder([nameGraph, transposeMatrix(nameGraph)]);
+
+  return function buildReason(profile, item, evidence) {
+    switch (evidence) {
+      case 'coOccurrence': {
+        const source = findCoOccurrenceSource(profile.sources, item);
+        const type = profile.purchasedItems.has(source) ? 'goesWith' : 'viewedWith';
+        return { type, sourceId: items[source].id };
+      }
+      case 'name': {
+        const source = findNameSource(profile.sources, item);
+        // Across categories a shared word is usually chance: "set of two" and "two-person tent".
+        const isSameCategory = items[source].categoryId === items[item].categoryId;
+        return isSameCategory ? { type: 'similarTo', sourceId: items[source].id } : null;
+      }
+      case 'category':
+        return { type: 'sameCategory', categoryId: items[item].categoryId };
+      case 'viewed':
+      case 'similarShoppers':
+        return { type: evidence };
+      default:
+        return getPopularity(statistics, item) > 0 ? { type: 'popular' } : null;
     }
-    case 'name': {
-      const source = findStrongestSource(
-        profile,
-        (other) => getEntry(nameGraph, other, item) || getEntry(nameGraph, item, other),
-      );
-      // Across categories a shared word is usually chance: "set of two" and "two-person tent".
-      const isSameCategory = items[source].categoryId === items[item].categoryId;
-      return isSameCategory ? { type: 'similarTo', sourceId: items[source].id } : null;
-    }
-    case 'category':
-      return { type: 'sameCategory', categoryId: items[item].categoryId };
-    case 'viewed':
-    case 'similarShoppers':
-      return { type: evidence };
-    default:
-      return getPopularity(model.statistics, item) > 0 ? { type: 'popular' } : null;
-  }
+  };
 }

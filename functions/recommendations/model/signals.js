@@ -3,6 +3,9 @@ import { SIMILAR_SHOPPERS } from './constants.js';
 import { ScoreAccumulator } from './ScoreAccumulator.js';
 import { getRowLength } from './sparseMatrix.js';
 
+// The latest visit weighs 0.3 or more, so a source below this barely changes a score.
+const MIN_SOURCE_WEIGHT = 0.001;
+
 // Each spreads the shopper's history, under one of its two weightings, over an item graph.
 const GRAPH_SIGNALS = {
   coPurchaseLong: { graph: 'coPurchaseGraph', weighting: 'longWeight' },
@@ -23,6 +26,7 @@ export const SIGNAL_NAMES = [
 function addGraphSignals(model, sources, signals) {
   for (const [name, { graph, weighting }] of Object.entries(GRAPH_SIGNALS)) {
     for (const source of sources) {
+      if (source[weighting] < MIN_SOURCE_WEIGHT) continue;
       signals[name].addRow(model[graph], source.item, source[weighting]);
     }
   }
@@ -63,7 +67,7 @@ export function createSignalComputer(model) {
     addSimilarShopperSignals(model, sources, signals, similarities);
     // The graphs include this shopper, so the items of their own history score each other.
     const sourceItems = sources.map((source) => source.item);
-    for (const name of SIGNAL_NAMES) signals[name].removeScores(sourceItems);
+    for (const name of SIGNAL_NAMES) signals[name].resetScores(sourceItems);
     return signals;
   };
 }

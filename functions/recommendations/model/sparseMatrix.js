@@ -44,19 +44,6 @@ export function getRowLength({ offsets }, row) {
   return offsets[row + 1] - offsets[row];
 }
 
-/** A binary search, so the row's columns must be in ascending order. */
-export function getEntry({ offsets, columns, values }, row, column) {
-  let low = offsets[row];
-  let high = offsets[row + 1];
-  while (low < high) {
-    const middle = (low + high) >>> 1;
-    if (columns[middle] === column) return values[middle];
-    if (columns[middle] < column) low = middle + 1;
-    else high = middle;
-  }
-  return 0;
-}
-
 /** Returns a matrix of the same shape whose values are `mapValue(value, row, column)`. */
 export function mapMatrix(matrix, mapValue) {
   const { rowCount, offsets, columns } = matrix;

@@ -6,11 +6,7 @@ import { createCandidateSelector } from './candidates.js';
 import { fitCascade } from './cascade.js';
 import { TRAINING } from './constants.js';
 import { buildNameIndex } from './names.js';
-
-function sampleEvenly(values, maxCount) {
-  if (values.length <= maxCount) return values;
-  return range(maxCount).map((index) => values[Math.floor((index * values.length) / maxCount)]);
-}
+import { sampleEvenly } from './sampling.js';
 
 function splitHistory(events, { startAt, endAt }) {
   const windowPurchases = events.filter(

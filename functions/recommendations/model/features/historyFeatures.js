@@ -7,29 +7,31 @@ import { crossWithSales } from './itemFeatures.js';
 const EXPOSURE_SMOOTHING = 0.1;
 
 function defineCategoryFeature(weighting) {
-  function bindFeature({ model, profile }) {
-    const shares = getCategoryShares(model.items, profile.sources, weighting);
-    return (item) => Math.sqrt(shares.get(model.items[item].categoryId) ?? 0);
+  function computeColumn({ model: { items }, profile, candidates }) {
+    const shares = getCategoryShares(items, profile.sources, weighting);
+    if (shares.size === 0) return null;
+    return candidates.map((item) => Math.sqrt(shares.get(items[item].categoryId) ?? 0));
   }
-  return { prior: 0.5, evidence: 'category', bindFeature };
+  return { prior: 0.5, evidence: 'category', computeColumn };
 }
 
 /** The distance from the shopper's usual price, on a logarithmic scale. */
-function bindPriceGap({ model: { items }, profile }) {
+function computePriceGap({ model: { items }, profile, candidates }) {
   const pricedSources = profile.sources.filter(({ item }) => items[item].price > 0);
-  if (pricedSources.length === 0) return () => 0;
+  if (pricedSources.length === 0) return null;
   const meanLogPrice =
     sumBy(pricedSources, ({ item, longWeight }) => longWeight * Math.log(items[item].price)) /
     sumBy(pricedSources, ({ longWeight }) => longWeight);
-  return (item) =>
-    items[item].price > 0 ? Math.abs(Math.log(items[item].price) - meanLogPrice) : 0;
+  return candidates.map((item) =>
+    items[item].price > 0 ? Math.abs(Math.log(items[item].price) - meanLogPrice) : 0,
+  );
 }
 
 /**
  * How often an average shopper would have bought the item by shopping when this one did.
  * A high value means that they had many chances and passed it over.
  */
-function bindExposure({ model, profile }) {
+function computeExposure({ model, profile, candidates }) {
   const purchaseCounts = new Map();
   for (const { at } of profile.purchases) {
     const period = getPeriod(model.builtAt - at);
@@ -39,17 +41,19 @@ function bindExposure({ model, profile }) {
     sales: model.statistics.salesByPeriod[period],
     share: purchaseCount / Math.max(1, model.periodSalesTotals[period]),
   }));
-  return (item) => {
+  return candidates.map((item) => {
     let exposure = EXPOSURE_SMOOTHING;
     for (const { sales, share } of periods) exposure += share * sales[item];
     return Math.log(exposure);
-  };
+  });
 }
 
+const CATEGORY_LONG = defineCategoryFeature('longWeight');
+
 export const HISTORY_FEATURES = [
-  defineCategoryFeature('longWeight'),
+  CATEGORY_LONG,
   defineCategoryFeature('shortWeight'),
-  crossWithSales(defineCategoryFeature('longWeight')),
-  { prior: -0.2, bindFeature: bindPriceGap },
-  { prior: 0, bindFeature: bindExposure },
+  crossWithSales(CATEGORY_LONG),
+  { prior: -0.2, computeColumn: computePriceGap },
+  { prior: 0, computeColumn: computeExposure },
 ];

@@ -1,8 +1,10 @@
-// The ranker's inputs. A feature is `{ bindFeature, prior, evidence?, isShared? }`:
-// - `bindFeature({ model, profile, signals })` returns a function from an item to the feature's value.
+// The ranker's inputs. A feature is `{ computeColumn, prior, evidence?, isShared? }`:
+// - `computeColumn({ model, profile, signals, candidates, getColumn })` returns a value for each
+//   candidate, or null where all are 0. `getColumn(feature)` returns another feature's values.
 // - `isShared` marks one that reads only `model`, so it is computed once for all shoppers.
 // - `prior` is its weight in a shop with no sales to learn from.
 // - `evidence` names the reason that it supports.
+import { memoize, range } from 'es-toolkit';
 import { HISTORY_FEATURES } from './historyFeatures.js';
 import { ITEM_FEATURES } from './itemFeatures.js';
 import { NAME_FEATURES } from './nameFeatures.js';
@@ -17,21 +19,37 @@ export const FEATURES = [
   ...VIEW_FEATURES,
 ];
 
-/** Returns `computeFeatures({ profile, signals }, candidates)`: one column for each feature. */
+function fillColumn(column, itemValues, candidates) {
+  for (let row = 0; row < candidates.length; row += 1) column[row] = itemValues[candidates[row]];
+  return column;
+}
+
+/** Returns `computeFeatures({ profile, signals, candidates })`: a column or null for each feature. */
 export function createFeatureComputer(model) {
-  const binders = FEATURES.map(({ bindFeature, isShared }) => {
-    if (!isShared) return bindFeature;
-    const values = Float32Array.from(model.items.keys(), bindFeature({ model }));
-    return () => (item) => values[item];
+  const allItems = range(model.items.length);
+  const getSharedColumn = memoize((feature) => {
+    const context = { model, candidates: allItems, getColumn: getSharedColumn };
+    return new Float32Array(feature.computeColumn(context));
   });
 
-  return function computeFeatures({ profile, signals }, candidates) {
+  return function computeFeatures({ profile, signals, candidates }) {
+    const getColumn = memoize((feature) => {
+      if (!feature.isShared) {
+        return feature.computeColumn({ model, profile, signals, candidates, getColumn });
+      }
+      const itemValues = getSharedColumn(feature);
+      return candidates.map((item) => itemValues[item]);
+    });
+
+    // Allocating a typed array is slow, so all columns share one.
     const rowCount = candidates.length;
-    const values = new Float32Array(FEATURES.length * rowCount);
-    return binders.map((bindFeature, feature) => {
-      const getValue = bindFeature({ model, profile, signals });
-      const column = values.subarray(feature * rowCount, (feature + 1) * rowCount);
-      for (let row = 0; row < rowCount; row += 1) column[row] = getValue(candidates[row]);
+    const matrix = new Float32Array(FEATURES.length * rowCount);
+    return FEATURES.map((feature, index) => {
+      const column = matrix.subarray(index * rowCount, (index + 1) * rowCount);
+      if (feature.isShared) return fillColumn(column, getSharedColumn(feature), candidates);
+      const values = getColumn(feature);
+      if (values === null) return null;
+      column.set(values);
       return column;
     });
   };

@@ -8,32 +8,34 @@ const AFFINITY_SMOOTHING = 0.5;
 const SHARE_SMOOTHING = 0.002;
 
 /** How much of the item's name neighbourhood is already in the shopper's history. */
-function bindNameCoverage({ signals }) {
-  return (item) => Math.sqrt(signals.nameCoverage.scores[item]);
+function computeNameCoverage({ signals, candidates }) {
+  const { scores } = signals.nameCoverage;
+  return candidates.map((item) => Math.sqrt(scores[item]));
 }
 
 /** How much more often the item's words occur in the shopper's history than in everyone's. */
-function bindWordAffinity({ model, profile, signals }) {
+function computeWordAffinity({ model, profile, signals, candidates }) {
   const { itemTokens, tokenShares } = model;
+  const { offsets, columns: tokens } = itemTokens;
+  const historyCounts = signals.historyTokens.scores;
   const historySize = sumBy(profile.sources, (source) => source.longWeight);
-  return (item) => {
+  return candidates.map((item) => {
     let lift = 1;
-    forEachInRow(itemTokens, item, (token) => {
+    for (let entry = offsets[item]; entry < offsets[item + 1]; entry += 1) {
+      const token = tokens[entry];
       const expectedCount = historySize * tokenShares[token];
-      lift *=
-        (signals.historyTokens.scores[token] + AFFINITY_SMOOTHING) /
-        (expectedCount + AFFINITY_SMOOTHING);
-    });
+      lift *= (historyCounts[token] + AFFINITY_SMOOTHING) / (expectedCount + AFFINITY_SMOOTHING);
+    }
     return Math.log(lift) / Math.sqrt(Math.max(1, getRowLength(itemTokens, item)));
-  };
+  });
 }
 
 /** Whether the item's words sell more than usual, as "christmas" does in November. */
-function bindWordTrend({ model }) {
+function computeWordTrend({ model, candidates }) {
   const { itemTokens, statistics } = model;
   const recentShares = getTokenShares(itemTokens, statistics.newBuyerTrend);
   const usualShares = getTokenShares(itemTokens, statistics.buyerCounts);
-  return (item) => {
+  return candidates.map((item) => {
     let total = 0;
     forEachInRow(itemTokens, item, (token) => {
       total += Math.log(
@@ -41,12 +43,14 @@ function bindWordTrend({ model }) {
       );
     });
     return total / Math.max(1, getRowLength(itemTokens, item));
-  };
+  });
 }
 
+const WORD_AFFINITY = { prior: 0.1, computeColumn: computeWordAffinity };
+
 export const NAME_FEATURES = [
-  { prior: 0.5, evidence: 'name', bindFeature: bindNameCoverage },
-  { prior: 0.1, bindFeature: bindWordAffinity },
-  crossWithSales({ bindFeature: bindWordAffinity }),
-  { prior: 0, isShared: true, bindFeature: bindWordTrend },
+  { prior: 0.5, evidence: 'name', computeColumn: computeNameCoverage },
+  WORD_AFFINITY,
+  crossWithSales(WORD_AFFINITY),
+  { prior: 0, isShared: true, computeColumn: computeWordTrend },
 ];

@@ -1,46 +1,45 @@
 // Features from the personal signals, each as the logarithm of its lift over the mean.
-import { crossWithSales } from './itemFeatures.js';
+import { crossFeatures, crossWithSales } from './itemFeatures.js';
 
 const LIFT_SCALE = 2;
 
-function bindLogLift(signal) {
-  const { scores } = signal;
-  const total = signal.getTotal();
-  const scale = total > 0 ? (LIFT_SCALE * scores.length) / total : 0;
-  return (item) => Math.log1p(scores[item] * scale);
-}
-
-function bindIsNewSinceLastVisit({ model, profile }) {
-  const { firstSeenTimes, shopperCounts } = model.statistics;
-  return (item) => Number(shopperCounts[item] > 0 && firstSeenTimes[item] > profile.lastVisitAt);
-}
-
 function defineSignalFeature(signalName, evidence, prior) {
-  return { evidence, prior, bindFeature: ({ signals }) => bindLogLift(signals[signalName]) };
+  function computeColumn({ signals, candidates }) {
+    const { scores } = signals[signalName];
+    const total = signals[signalName].getTotal();
+    if (total === 0) return null;
+    const scale = (LIFT_SCALE * scores.length) / total;
+    return candidates.map((item) => Math.log1p(scores[item] * scale));
+  }
+  return { evidence, prior, computeColumn };
 }
 
-/** A signal says more about an item that the shopper has not yet had the chance to buy. */
-function defineNewItemFeature(signalName, evidence) {
-  function bindFeature(context) {
-    const getLogLift = bindLogLift(context.signals[signalName]);
-    const isNew = bindIsNewSinceLastVisit(context);
-    return (item) => (isNew(item) ? getLogLift(item) : 0);
-  }
-  return { evidence, prior: 0, bindFeature };
+function computeIsNewSinceLastVisit({ model, profile, candidates }) {
+  const { firstSeenTimes, shopperCounts } = model.statistics;
+  return candidates.map((item) =>
+    Number(shopperCounts[item] > 0 && firstSeenTimes[item] > profile.lastVisitAt),
+  );
 }
+
+const CO_PURCHASE_LONG = defineSignalFeature('coPurchaseLong', 'coOccurrence', 0.3);
+const BASKET_LONG = defineSignalFeature('basketLong', 'coOccurrence', 0.2);
+const NAME_LONG = defineSignalFeature('nameLong', 'name', 0.1);
+const SIMILAR_SHOPPERS_LONG = defineSignalFeature('similarShoppersLong', 'similarShoppers', 0.15);
+const IS_NEW_SINCE_LAST_VISIT = { prior: 0, computeColumn: computeIsNewSinceLastVisit };
 
 export const SIGNAL_FEATURES = [
-  defineSignalFeature('coPurchaseLong', 'coOccurrence', 0.3),
+  CO_PURCHASE_LONG,
   defineSignalFeature('coPurchaseShort', 'coOccurrence', 0.1),
-  defineSignalFeature('basketLong', 'coOccurrence', 0.2),
+  BASKET_LONG,
   defineSignalFeature('basketShort', 'coOccurrence', 0.1),
-  defineSignalFeature('nameLong', 'name', 0.1),
+  NAME_LONG,
   defineSignalFeature('nameShort', 'name', 0.05),
-  defineSignalFeature('similarShoppersLong', 'similarShoppers', 0.15),
+  SIMILAR_SHOPPERS_LONG,
   defineSignalFeature('similarShoppersShort', 'similarShoppers', 0.15),
-  crossWithSales(defineSignalFeature('similarShoppersLong', 'similarShoppers', 0)),
-  defineNewItemFeature('coPurchaseLong', 'coOccurrence'),
-  defineNewItemFeature('basketLong', 'coOccurrence'),
-  defineNewItemFeature('nameLong', 'name'),
-  { prior: 0, bindFeature: bindIsNewSinceLastVisit },
+  crossWithSales(SIMILAR_SHOPPERS_LONG),
+  // A signal says more about an item that the shopper has not yet had the chance to buy.
+  crossFeatures(CO_PURCHASE_LONG, IS_NEW_SINCE_LAST_VISIT),
+  crossFeatures(BASKET_LONG, IS_NEW_SINCE_LAST_VISIT),
+  crossFeatures(NAME_LONG, IS_NEW_SINCE_LAST_VISIT),
+  IS_NEW_SINCE_LAST_VISIT,
 ];

@@ -6,13 +6,14 @@ const HALF_HOUR_IN_DAYS = 1 / 48;
 
 /** `getValue` receives `{ item, lastAt, count, index }`, where index 0 is the latest item viewed. */
 function defineViewFeature(prior, getValue) {
-  function bindFeature(context) {
-    return (item) => {
-      const view = context.profile.viewsByItem.get(item);
-      return view ? getValue(view, context) : 0;
-    };
+  function computeColumn(context) {
+    const { viewsByItem } = context.profile;
+    if (viewsByItem.size === 0) return null;
+    return context.candidates.map((item) =>
+      viewsByItem.has(item) ? getValue(viewsByItem.get(item), context) : 0,
+    );
   }
-  return { prior, evidence: 'viewed', bindFeature };
+  return { prior, evidence: 'viewed', computeColumn };
 }
 
 export const VIEW_FEATURES = [
