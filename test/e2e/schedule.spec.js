@@ -2,7 +2,7 @@ import { buildReminder, HOUR_MS, MINUTE_MS, SECOND_MS } from '@showcart/domain';
 import { range } from 'es-toolkit';
 import { createShopper } from '../../dev/fixtures/accounts.js';
 import { createSlots } from '../../dev/fixtures/catalogue.js';
-import { getButton, getVisibleText, openApp } from './support/app.js';
+import { getButton, getVisibleText, openApp, setTextSize } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import {
   buildPeriod,
@@ -108,6 +108,21 @@ test('the schedule opens at the live show, and "On air" returns to it', async ({
 
   await expect(liveShow).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'On air')).toBeHidden();
+});
+
+test('a link opens at its show among tall rows of uneven height', async ({ page, server }) => {
+  // Every third show is short, so a gap row follows it.
+  const periods = range(24).map((hour) => ({
+    startAt: getKoreanTime(2, hour),
+    endAt: getKoreanTime(2, hour + (hour % 3 === 0 ? 0.25 : 1)),
+  }));
+  const linkedSlot = (await createLampShows(server, periods))[17];
+  await page.setViewportSize({ width: 320, height: 680 });
+  await setTextSize(page.context(), 'double');
+
+  await openApp(page, { path: `schedule/${linkedSlot.id}` });
+
+  await expect(getShow(page, linkedSlot)).toBeInViewport({ ratio: 1 });
 });
 
 test("a swipe turns Home's banner to the next show, and opens nothing", async ({

@@ -6,7 +6,6 @@ import { collectConsoleErrors, listAxeFindings, listOverflowFindings } from './i
 import { listTextFindings } from './inspectText.js';
 import { applyVariant } from './variants.js';
 
-const VIEWPORTS = { app: PHONE_CONTEXT_OPTIONS.viewport, backoffice: { width: 1400, height: 860 } };
 const LAYOUT_DELAY_MS = 300;
 
 function resolveValue(valueOrFunction, sceneContext) {
@@ -39,9 +38,9 @@ async function waitForContent(page, scene) {
   });
 }
 
-/** `variants` share one text size. Resolves to the findings. */
+/** `variants` share one viewport and text size. Resolves to the findings. */
 export async function captureScene({ browser, server, shop, scene, variants, outputDirectory }) {
-  const [{ textSize, viewport = VIEWPORTS[scene.client] }] = variants;
+  const [{ textSize, viewport }] = variants;
   const context = await browser.newContext({
     ...PHONE_CONTEXT_OPTIONS,
     viewport,

@@ -12,7 +12,7 @@
 //   prepare   optional `({ page, server, shop, user })`: reaches the state, in English
 //   isLoading true for a scene of skeletons, which are otherwise waited out
 //   expectedConsoleError   optional pattern, for a scene that provokes an error
-// A scene is opened once for each text size. Theme, language and width then change in place.
+// A scene is opened in parallel for each width and text size. Theme and language change in place.
 import { mkdirSync, readdirSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { chromium } from '@playwright/test';
@@ -68,21 +68,16 @@ function reportFindings(subject, findings) {
 }
 
 async function captureAllVariants(shop, scene) {
-  const sceneVariants = selectedVariants.filter(({ clients }) => clients.includes(scene.client));
-  const findings = [];
-  for (const variants of Object.values(groupBy(sceneVariants, (variant) => variant.textSize))) {
-    findings.push(
-      ...(await captureScene({
-        browser,
-        server,
-        shop,
-        scene,
-        variants,
-        outputDirectory: options.out,
-      })),
-    );
-  }
-  reportFindings(scene.name, [...new Set(findings)]);
+  const sceneVariants = selectedVariants.filter(({ client }) => client === scene.client);
+  const groups = groupBy(sceneVariants, ({ viewport, textSize }) =>
+    [viewport.width, textSize].join(),
+  );
+  const findingLists = await Promise.all(
+    Object.values(groups).map((variants) =>
+      captureScene({ browser, server, shop, scene, variants, outputDirectory: options.out }),
+    ),
+  );
+  reportFindings(scene.name, [...new Set(findingLists.flat())]);
 }
 
 for (const [stateName, stateScenes] of Object.entries(groupBy(scenes, (scene) => scene.shop))) {

@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     top: spacing.sm,
     left: spacing.sm,
-    right: spacing.sm,
+    right: 0,
     alignItems: 'flex-start',
   },
   corner: {

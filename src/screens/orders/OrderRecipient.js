@@ -1,17 +1,16 @@
-import { formatPhone } from '@showcart/domain';
+import { formatPhone, formatPostalAddress } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, ListRow } from '@/components';
 
 export function OrderRecipient({ order }) {
   const { t } = useTranslation('orders');
   const { name, phone, address, message } = order.recipient;
-  const streetAddress = [address.line1, address.line2].filter(Boolean).join(', ');
   return (
     <Card isList>
       <ListRow
         icon="location-outline"
-        title={`${name} · ${formatPhone(phone)}`}
-        subtitle={`${streetAddress} (${address.postalCode})`}
+        title={name}
+        subtitle={`${formatPostalAddress(address)}\n${formatPhone(phone)}`}
       />
       {Boolean(order.deliveryNote) && (
         <ListRow

@@ -29,6 +29,7 @@ function LedgerEntry({ entry: { orderId, cause, amount, createdAt } }) {
             {`${isCredit ? '+' : '−'}${formatNumber(Math.abs(amount))}`}
           </AppText>
         }
+        trailing={false}
         onPress={orderId ? () => navigation.navigate('OrderDetail', { orderId }) : undefined}
       />
     </Card>

@@ -1,6 +1,6 @@
 // One day's shows, scrolled to the linked or live one, with the "On air" button over them.
 import { findLiveSlot } from '@showcart/domain';
-import { useEffectEvent, useLayoutEffect, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -12,6 +12,7 @@ import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { radius, shadows, sizes, spacing } from '@/theme';
 import { SlotList } from './SlotList';
 import { useDayAirings } from './useDayAirings';
+import { useListAnchor } from './useListAnchor';
 
 const MIN_TALL_SCREEN_HEIGHT = 780;
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 25, minimumViewTime: 150 };
@@ -55,7 +56,6 @@ export function DayList({ selection, emptyState }) {
   const isMotionReduced = useReducedMotion();
   const leadingRowCount = useLeadingRowCount();
   const listRef = useRef(null);
-  const [isListLoaded, setIsListLoaded] = useState(false);
   const [viewableIndexes, setViewableIndexes] = useState(null);
 
   const liveSlot = findLiveSlot(slots, slotTime);
@@ -66,26 +66,13 @@ export function DayList({ selection, emptyState }) {
     isToday: dayKey === todayKey,
     slotTime,
   });
-
-  const initialTopIndex = anchorIndex - leadingRowCount;
-
-  function scrollToShow(index, animated) {
-    const topIndex = index - leadingRowCount;
-    if (topIndex > 0) listRef.current.scrollToIndex({ index: topIndex, animated });
-    else listRef.current.scrollToTop({ animated });
-  }
-
-  const scrollToAnchor = useEffectEvent(() => scrollToShow(anchorIndex, false));
-
-  // A slot boundary moves the anchor too, but must not move the list under the shopper's thumb.
-  const isEmpty = airings.length === 0;
-  useLayoutEffect(() => {
-    if (isListLoaded) scrollToAnchor();
-  }, [isListLoaded, isEmpty, dayKey, filter, linkedSlot?.id]);
+  const anchorKey = [dayKey, filter, linkedSlot?.id, airings.length === 0].join();
+  const applyAnchor = useListAnchor(listRef, anchorKey, anchorIndex - leadingRowCount);
 
   function showLiveSlot() {
+    const index = Math.max(0, liveIndex - leadingRowCount);
     if (liveIndex === -1) resetSelection();
-    else scrollToShow(liveIndex, !isMotionReduced);
+    else listRef.current.scrollToIndex({ index, animated: !isMotionReduced });
   }
 
   return (
@@ -94,14 +81,13 @@ export function DayList({ selection, emptyState }) {
         ref={listRef}
         airings={airings}
         highlightedSlotId={linkedSlot?.id}
-        initialScrollIndex={initialTopIndex > 0 && !isListLoaded ? initialTopIndex : undefined}
         // FlashList holds a visible key in position, so no key may outlive its day and filter.
         keyExtractor={({ slot }) => `${dayKey}:${filter}:${slot.id}`}
         viewabilityConfig={VIEWABILITY_CONFIG}
         onViewableItemsChanged={({ viewableItems }) =>
           setViewableIndexes(viewableItems.map(({ index }) => index))
         }
-        onLoad={() => setIsListLoaded(true)}
+        onCommitLayoutEffect={applyAnchor}
         ListEmptyComponent={emptyState}
       />
       {liveSlot && !isLiveSlotVisible && <OnAirButton onPress={showLiveSlot} />}

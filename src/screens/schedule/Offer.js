@@ -5,8 +5,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, Badge, Button, Price, Row, Touchable } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
+import { useTheme } from '@/context/ThemeContext';
 import { useFormat } from '@/hooks/useFormat';
 import { useIsStackedLayout } from '@/hooks/useTextScale';
+import { typography } from '@/theme';
+
+const PRICE_CHARACTER_WIDTH_EM = 0.62;
 
 export function useOpenProduct(product) {
   const navigation = useNavigation();
@@ -33,12 +37,16 @@ function OfferPrice({ slot, product, variant }) {
   const { formatWon } = useFormat();
   const { slots, slotTime } = useSchedule();
   const isStacked = useIsStackedLayout();
+  const { textScale } = useTheme();
   const currentPrice = calculateUnitPrice({ product, slots, now: slotTime });
   const onAirPrice = findSlotOffer(slot, product.id).livePrice ?? product.basePrice;
   const isOnSale = product.status === 'onSale';
   const isUpcoming = getSlotState(slot, slotTime) === 'upcoming';
+  const characterWidth = typography[variant].fontSize * textScale * PRICE_CHARACTER_WIDTH_EM;
+  // The other lines wrap inside this column. The buttons move below only if the price cannot fit.
+  const inlineStyle = { flexGrow: 1, flexBasis: formatWon(currentPrice).length * characterWidth };
   return (
-    <View style={[styles.price, !isStacked && styles.inlinePrice]}>
+    <View style={[styles.price, !isStacked && inlineStyle]}>
       <Price variant={variant} price={currentPrice} basePrice={product.basePrice} />
       {!isOnSale && <Badge tone="warning" label={t(`common:productStatus.${product.status}`)} />}
       {isOnSale && isUpcoming && onAirPrice !== currentPrice && (
@@ -74,7 +82,5 @@ export function OfferFooter({ slot, product, isProminent, tabIndex, children }) 
 
 const styles = StyleSheet.create({
   price: { flexShrink: 1, alignItems: 'flex-start' },
-  // A long price wraps inside its column, and the buttons stay beside it.
-  inlinePrice: { flex: 1 },
   buttons: { marginLeft: 'auto' },
 });

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText, Button, Card, Divider, Row } from '@/components';
 import { useSchedule } from '@/context/ScheduleContext';
 import { useFormat } from '@/hooks/useFormat';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { RemindButton } from './RemindButton';
 import { ShareSlotButton } from './ShareButton';
 import { SlotBadge } from './SlotBadge';
@@ -23,12 +24,13 @@ function AiringRow({ slot, product }) {
   const { t } = useTranslation('schedule');
   const { formatRelativeDay, formatWon } = useFormat();
   const { slotTime, todayKey } = useSchedule();
+  const isStacked = useIsStackedLayout();
   const { livePrice } = findSlotOffer(slot, product.id);
   const isUpcoming = getSlotState(slot, slotTime) === 'upcoming';
   const airTime = `${formatRelativeDay(slot.startAt, todayKey)} ${formatTimeRange(slot)}`;
   return (
     <Row role="group" aria-label={airTime} isWrapping>
-      <View style={styles.details}>
+      <View style={[styles.details, !isStacked && styles.flexible]}>
         <AppText variant="bodyStrong">{airTime}</AppText>
         {isUpcoming && livePrice !== null && isPurchasable(product) ? (
           <AppText variant="captionStrong" color="onAir">
@@ -83,5 +85,6 @@ export function ProductAirings({ productId }) {
 
 const styles = StyleSheet.create({
   details: { flexShrink: 1, alignItems: 'flex-start', gap: 2 },
+  flexible: { flex: 1 },
   buttons: { marginLeft: 'auto' },
 });

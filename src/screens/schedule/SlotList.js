@@ -14,6 +14,8 @@ import { SlotCard } from './SlotCard';
 
 // Clears the floating "On air" button.
 const BOTTOM_PADDING = sizes.touchTarget + spacing.xl;
+// About a row and a half beyond each edge. A day switch renders all of these again.
+const DRAW_DISTANCE = 200;
 
 function GapRow({ gap }) {
   const { t } = useTranslation('schedule');
@@ -68,6 +70,7 @@ export function SlotList({ airings, hasDayLabels, highlightedSlotId, ...listProp
   return (
     <FlashList
       data={airings}
+      drawDistance={DRAW_DISTANCE}
       renderItem={renderAiring}
       keyExtractor={({ slot }) => slot.id}
       getItemType={({ slot }) => (getSlotState(slot, slotTime) === 'live' ? 'live' : 'row')}

@@ -10,10 +10,10 @@ import {
 const PATHS = {
   home: '',
   schedule: 'schedule',
-  'schedule-search': 'schedule-search',
   watch: 'watch/unknown',
   reminders: 'reminders',
   shop: 'shop',
+  search: 'search?text=lamp',
   'wish-list': 'wish-list',
   product: 'products/unknown',
   recommendations: 'recommendations',
@@ -29,13 +29,13 @@ const PATHS = {
   'order-detail': 'orders/unknown',
   points: 'points',
   'payment-methods': 'payment-methods',
+  'add-card': 'payment-methods/new',
   addresses: 'addresses',
   'address-edit': 'addresses/edit/unknown',
   'write-review': 'orders/unknown/review/unknown',
   'write-inquiry': 'products/unknown/inquiry',
   inquiry: 'inquiries/unknown',
   'my-feedback': 'my-feedback',
-  'delete-account': 'delete-account',
 };
 
 /** Signs in on a screen that loads nothing, applies `changeNetwork` and restarts at `path`. */

@@ -1,0 +1,34 @@
+// Opens a FlashList at a given row, whatever the heights of the rows above it.
+import { useRef } from 'react';
+
+/**
+ * Returns the list's `onCommitLayoutEffect`. It puts row `topIndex` at the top once for each value
+ * of `anchorKey`, so a later change of `topIndex` does not move the list under the shopper's thumb.
+ */
+export function useListAnchor(listRef, anchorKey, topIndex) {
+  const jumpRef = useRef(null);
+
+  async function startJump() {
+    const jump = { anchorKey, index: topIndex, isRunning: topIndex > 0 };
+    jumpRef.current = jump;
+    if (topIndex <= 0) {
+      listRef.current.scrollToTop({ animated: false });
+      return;
+    }
+    await listRef.current.scrollToIndex({ index: topIndex, animated: false });
+    jump.isRunning = false;
+    // A phone clamps an offset that arrives before the native view has the list's new height.
+    if (jumpRef.current === jump) correctOffset(topIndex);
+  }
+
+  // During scrollToIndex, FlashList does not correct the offset for rows that it measures above.
+  function correctOffset(index) {
+    const layout = listRef.current?.getLayout(index);
+    if (layout) listRef.current.scrollToOffset({ offset: layout.y, animated: false });
+  }
+
+  return () => {
+    if (jumpRef.current?.anchorKey !== anchorKey) startJump();
+    else if (jumpRef.current.isRunning) correctOffset(jumpRef.current.index);
+  };
+}
