@@ -1,5 +1,5 @@
 import { openAsBlob } from 'node:fs';
-import { getDayStart, HOUR_MS, PAGE_SIZE } from '@showcart/domain';
+import { getDayKey, getDayStart, HOUR_MS, PAGE_SIZE } from '@showcart/domain';
 import { range } from 'es-toolkit';
 import { readSheet } from 'read-excel-file/universal';
 import { createOperator } from '../../dev/fixtures/accounts.js';
@@ -80,6 +80,19 @@ test('an unreachable database shows as offline although the browser is online', 
   await openOfficePage(page, 'Reviews');
 
   await expect(page.getByText('No connection')).toBeVisible();
+});
+
+test("the first page shows the server's date on a computer with a wrong clock", async ({
+  page,
+  server,
+}) => {
+  await page.clock.setSystemTime(getDayStart('2020-06-01'));
+
+  await openAsOperator(page, server, 'on-air');
+
+  // Read once, since a retrying assertion would wait for a late correction.
+  const subtitle = await page.getByText('Korea time').innerText();
+  expect(subtitle).toContain(getDayKey(server.getNow()).slice(0, 4));
 });
 
 test('a copied day opens on the board', async ({ page, server }) => {

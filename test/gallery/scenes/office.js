@@ -1,5 +1,8 @@
 // The back office's entry pages, dashboard, activity log and diagnostics.
 import { MINUTE_MS } from '@showcart/domain';
+import { once } from 'es-toolkit';
+import { uniqueId } from 'es-toolkit/compat';
+import { getField } from '../../e2e/support/backOffice.js';
 import {
   createScene,
   fillField,
@@ -13,6 +16,10 @@ const createGuestScene = (name, ...steps) => ({
   ...createScene(name, '', ...steps),
   user: undefined,
 });
+
+// Codes are limited per address, and a scene is opened once for each viewport.
+const enterNewAddress = ({ page }) =>
+  getField(page, 'E-mail address').fill(`${uniqueId('sora')}@example.com`);
 
 async function recordChanges(scene) {
   const [product] = scene.shop.products;
@@ -53,7 +60,7 @@ export const scenes = [
   createGuestScene('sign-in'),
   createGuestScene(
     'sign-in-wrong-code',
-    fillField('E-mail address', 'sora@example.com'),
+    enterNewAddress,
     'Send code',
     fillField('Six-digit code', '000000'),
     'Sign in',
@@ -62,6 +69,6 @@ export const scenes = [
   { ...createScene('no-role', '', waitForText('not an operator')), user: 'mina' },
   createScene('on-air', 'on-air', waitForText('in the last 24 hours')),
   createScene('on-air-offline', 'on-air', waitForText('in the last 24 hours'), goOffline),
-  createScene('activity', 'activity', recordChanges, waitForText('Moved 1 order')),
-  createScene('diagnostics', 'diagnostics', recordErrors, waitForText('Galaxy S24')),
+  createScene('activity', 'activity', once(recordChanges), waitForText('Moved 1 order')),
+  createScene('diagnostics', 'diagnostics', once(recordErrors), waitForText('Galaxy S24')),
 ];

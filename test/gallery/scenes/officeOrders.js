@@ -1,4 +1,5 @@
 // The back office's orders, with their panels and dialogs.
+import { createPayingShopper, placeOrder } from '../../../dev/fixtures/payments.js';
 import { uploadCsv } from '../../e2e/support/backOffice.js';
 import {
   createScene,
@@ -20,9 +21,15 @@ async function uploadTrackingNumbers({ page, server }) {
 
 const uploadOtherFile = ({ page }) => uploadCsv(page, 'stock.csv', ['code,count', '00101,12']);
 
-async function cancelPaidOrder(scene) {
-  const [order] = await readOrders(scene.server, 'paid');
-  await runOperatorAction(scene, 'cancelOrder', { orderId: order.id });
+async function createOrderPath({ server }) {
+  const lines = [{ productId: 'armchair', quantity: 1 }];
+  const order = await placeOrder(server, await createPayingShopper(server), { lines });
+  return `orders?order=${order.id}`;
+}
+
+function cancelOpenOrder(scene) {
+  const orderId = new URL(scene.page.url()).searchParams.get('order');
+  return runOperatorAction(scene, 'cancelOrder', { orderId });
 }
 
 export const scenes = [
@@ -62,10 +69,9 @@ export const scenes = [
   ),
   createScene(
     'prepare-refused',
-    'orders?filter=paid',
-    selectPage,
+    createOrderPath,
     'Start preparing',
-    cancelPaidOrder,
+    cancelOpenOrder,
     /^Prepare \d/,
     waitForText('already been cancelled'),
   ),
