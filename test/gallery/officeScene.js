@@ -11,7 +11,8 @@ export function createScene(name, path, ...steps) {
     path,
     client: 'backoffice',
     user: 'operator',
-    open: ({ page, ...options }) => openBackOffice(page, options),
+    open: ({ page, ...options }) =>
+      openBackOffice(page, { ...options, viewport: page.viewportSize() }),
     async prepare(sceneContext) {
       for (const step of steps) {
         if (typeof step === 'function') await step(sceneContext);

@@ -5,8 +5,11 @@ import { getButton, signInAs } from './app.js';
 const DESKTOP_VIEWPORT = { width: 1400, height: 860 };
 
 /** Opens the back office at `path`, signed in if `user` is given. */
-export async function openBackOffice(page, { server, user, path = '' } = {}) {
-  await page.setViewportSize(DESKTOP_VIEWPORT);
+export async function openBackOffice(
+  page,
+  { server, user, path = '', viewport = DESKTOP_VIEWPORT } = {},
+) {
+  await page.setViewportSize(viewport);
   await page.goto(new URL(path, getAddresses().urls.backoffice).href);
   if (user) await signInAs(page, server, user);
 }
