@@ -1,5 +1,6 @@
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
+import { useIsStackedLayout } from '@/hooks/useTextScale';
 import { radius, sizes, spacing } from '@/theme';
 import { AppText } from '../text/AppText';
 import { Icon } from '../text/Icon';
@@ -27,6 +28,8 @@ export function Button({
   ...props
 }) {
   const { colors } = useTheme();
+  // Large text needs the whole width for the label.
+  const hasIcon = !useIsStackedLayout() && Boolean(icon);
   const { background, border, content } = VARIANTS[variant];
   return (
     <Touchable
@@ -43,7 +46,7 @@ export function Button({
       {...props}
     >
       {isLoading && <ActivityIndicator color={colors[content]} aria-hidden />}
-      {icon && !isLoading && <Icon name={icon} size={18} color={content} />}
+      {hasIcon && !isLoading && <Icon name={icon} size={18} color={content} />}
       <AppText variant={isCompact ? 'bodyStrong' : 'button'} color={content} align="center">
         {label}
       </AppText>

@@ -1,5 +1,5 @@
 import { createShopper } from '../../../dev/fixtures/accounts.js';
-import { placeOrder } from '../../../dev/fixtures/payments.js';
+import { createPayingShopper, placeOrder } from '../../../dev/fixtures/payments.js';
 import { getButton } from '../../e2e/support/app.js';
 
 function createNewShopper({ server }) {
@@ -44,7 +44,7 @@ export const scenes = [
   },
   {
     name: 'next-show',
-    user: 'mina',
+    user: ({ server }) => createPayingShopper(server, { preferredCategories: ['living'] }),
     async path({ server, user }) {
       const order = await placeOrder(server, user, { lines: [{ productId: 'aloe', quantity: 1 }] });
       return `orders/${order.id}/result`;
