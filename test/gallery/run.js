@@ -38,6 +38,7 @@ async function loadScenes(prefixes) {
       ...areaScenes.map((scene) => ({
         ...SCENE_DEFAULTS,
         ...scene,
+        area,
         name: `${area}-${scene.name}`,
       })),
     );
@@ -80,10 +81,15 @@ async function captureAllVariants(shop, scene) {
   reportFindings(scene.name, [...new Set(findingLists.flat())]);
 }
 
-for (const [stateName, stateScenes] of Object.entries(groupBy(scenes, (scene) => scene.shop))) {
+// Each area gets a new shop, so it sees no other's writes and its live show has time left.
+for (const stateScenes of Object.values(groupBy(scenes, ({ area, shop }) => `${area}/${shop}`))) {
+  const [{ area, shop: stateName }] = stateScenes;
   await runWithShopState(server, stateName, async (shop) => {
     for (const scene of stateScenes) await captureAllVariants(shop, scene);
-    reportFindings(`composite indexes (${stateName} shop)`, await listMissingIndexes(PROJECT_ID));
+    reportFindings(
+      `composite indexes (${area}, ${stateName} shop)`,
+      await listMissingIndexes(PROJECT_ID),
+    );
   });
 }
 

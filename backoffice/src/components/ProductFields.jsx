@@ -29,7 +29,6 @@ function usePickerProps(selectedIds) {
     openOnFocus: false,
     placeholder: t('search'),
     nothingFoundMessage: matches ? t('noMatch.title') : t('common:loading'),
-    maxDropdownHeight: 300,
     onSearchChange: setTypedText,
     data: products.map((product) => ({ value: product.id, label: formatLabel(product), product })),
     filter: ({ options }) => options.filter(({ product }) => matches?.includes(product)),

@@ -78,6 +78,12 @@ function resolveVariantColors(input) {
   return input.variant === 'filled' ? { ...colors, color: 'var(--sc-on-primary)' } : colors;
 }
 
+// The listbox itself scrolls. Mantine's default wraps it in a region that a keyboard cannot focus.
+const SELECT_THEME = {
+  defaultProps: { withScrollArea: false },
+  styles: { options: { maxHeight: 300, overflowY: 'auto' } },
+};
+
 export const theme = createTheme({
   colors: {
     ...mapValues(TONES, ([token]) => colorsTuple(lightColors[token])),
@@ -110,5 +116,7 @@ export const theme = createTheme({
     InputWrapper: {
       defaultProps: { inputWrapperOrder: ['label', 'input', 'description', 'error'] },
     },
+    MultiSelect: SELECT_THEME,
+    Select: SELECT_THEME,
   },
 });

@@ -9,7 +9,7 @@ export function Pill({ label, isSelected, role = 'radio', ...props }) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
-    : { backgroundColor: colors.card, borderColor: colors.border };
+    : { backgroundColor: colors.card, borderColor: colors.pillBorder };
   return (
     <Touchable role={role} aria-checked={isSelected} style={[styles.pill, colorStyle]} {...props}>
       <AppText variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>

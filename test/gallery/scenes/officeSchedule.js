@@ -19,6 +19,12 @@ const extendSlot = ({ page, server }) =>
 
 const VALID_ROWS = ['20:00,21:00,00101,790000', '21:00,22:30,00108,199000'];
 
+async function moveToTenthOption({ page }) {
+  // The newest products stay listed until the search answers.
+  await page.getByRole('option').nth(1).getByText('00108 ·').waitFor();
+  for (let pressCount = 0; pressCount < 10; pressCount += 1) await page.keyboard.press('ArrowDown');
+}
+
 export const scenes = [
   createScene('week', 'schedule', waitForText(/\d sold|ON AIR/)),
   createScene('slot', 'schedule', /ON AIR/, 'Add a companion'),
@@ -35,8 +41,8 @@ export const scenes = [
     'slot-picker',
     'schedule',
     'New slot',
-    fillField('Product', 'chair'),
-    waitForText('00108 ·'),
+    fillField('Product', '001'),
+    moveToTenthOption,
   ),
   createScene(
     'slot-overlap',
