@@ -67,7 +67,7 @@ export function DayList({ selection, emptyState }) {
     slotTime,
   });
   const anchorKey = [dayKey, filter, linkedSlot?.id, airings.length === 0].join();
-  const applyAnchor = useListAnchor(listRef, anchorKey, anchorIndex - leadingRowCount);
+  const anchorProps = useListAnchor(listRef, anchorKey, anchorIndex - leadingRowCount);
 
   function showLiveSlot() {
     const index = Math.max(0, liveIndex - leadingRowCount);
@@ -87,8 +87,8 @@ export function DayList({ selection, emptyState }) {
         onViewableItemsChanged={({ viewableItems }) =>
           setViewableIndexes(viewableItems.map(({ index }) => index))
         }
-        onCommitLayoutEffect={applyAnchor}
         ListEmptyComponent={emptyState}
+        {...anchorProps}
       />
       {liveSlot && !isLiveSlotVisible && <OnAirButton onPress={showLiveSlot} />}
     </>

@@ -1,12 +1,13 @@
 // Opens a FlashList at a given row, whatever the heights of the rows above it.
-import { useRef } from 'react';
+import { useRef, useState } from 'react';
 
 /**
- * Returns the list's `onCommitLayoutEffect`. It puts row `topIndex` at the top once for each value
+ * Returns props for the list, which then puts row `topIndex` at the top once for each value
  * of `anchorKey`, so a later change of `topIndex` does not move the list under the shopper's thumb.
  */
 export function useListAnchor(listRef, anchorKey, topIndex) {
   const jumpRef = useRef(null);
+  const [isLoaded, setIsLoaded] = useState(false);
 
   async function startJump() {
     const jump = { anchorKey, index: topIndex, isRunning: topIndex > 0 };
@@ -27,8 +28,15 @@ export function useListAnchor(listRef, anchorKey, topIndex) {
     if (layout) listRef.current.scrollToOffset({ offset: layout.y, animated: false });
   }
 
-  return () => {
+  function applyAnchor() {
     if (jumpRef.current?.anchorKey !== anchorKey) startJump();
     else if (jumpRef.current.isRunning) correctOffset(jumpRef.current.index);
+  }
+
+  return {
+    // Spares the first render the rows above.
+    initialScrollIndex: topIndex > 0 && !isLoaded ? topIndex : undefined,
+    onLoad: () => setIsLoaded(true),
+    onCommitLayoutEffect: applyAnchor,
   };
 }
