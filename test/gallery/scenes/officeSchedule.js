@@ -20,8 +20,8 @@ const extendSlot = ({ page, server }) =>
 const VALID_ROWS = ['20:00,21:00,00101,790000', '21:00,22:30,00108,199000'];
 
 async function moveToTenthOption({ page }) {
-  // The newest products stay listed until the search answers.
-  await page.getByRole('option').nth(1).getByText('00108 ·').waitFor();
+  // The unfiltered page, which reaches the codes 002xx, stays listed until the search starts.
+  await page.getByRole('listbox').filter({ hasText: '00101', hasNotText: '002' }).waitFor();
   for (let pressCount = 0; pressCount < 10; pressCount += 1) await page.keyboard.press('ArrowDown');
 }
 
