@@ -2,7 +2,7 @@ import { buildReminder, HOUR_MS, MINUTE_MS, SECOND_MS } from '@showcart/domain';
 import { range } from 'es-toolkit';
 import { createShopper } from '../../dev/fixtures/accounts.js';
 import { createSlots } from '../../dev/fixtures/catalogue.js';
-import { getButton, getVisibleText, openApp, setTextSize } from './support/app.js';
+import { getButton, getVisibleText, openApp, setTextSize, swipeVertically } from './support/app.js';
 import { expect, test } from './support/fixtures.js';
 import {
   buildPeriod,
@@ -102,8 +102,9 @@ test('the schedule opens at the live show, and "On air" returns to it', async ({
   await expect(liveShow).toBeInViewport({ ratio: 1 });
   await expect(getButton(page, 'On air')).toBeHidden();
 
-  await liveShow.hover();
-  await page.mouse.wheel(0, Date.now() < getKoreanTime(0, 12) ? 2500 : -2500);
+  // Towards the longer part of the day, where the list has room to scroll.
+  const [startY, endY] = Date.now() < getKoreanTime(0, 12) ? [700, 0] : [200, 840];
+  await swipeVertically(page, startY, endY);
   await getButton(page, 'On air').click();
 
   await expect(liveShow).toBeInViewport({ ratio: 1 });

@@ -17,9 +17,14 @@ export function useListAnchor(listRef, anchorKey, topIndex) {
       return;
     }
     await listRef.current.scrollToIndex({ index: topIndex, animated: false });
-    jump.isRunning = false;
     // A phone clamps an offset that arrives before the native view has the list's new height.
-    if (jumpRef.current === jump) correctOffset(topIndex);
+    if (jumpRef.current === jump && jump.isRunning) correctOffset(topIndex);
+    jump.isRunning = false;
+  }
+
+  // scrollToIndex resolves 200 ms after the row is shown, and a later correction would undo a swipe.
+  function cancelJump() {
+    if (jumpRef.current) jumpRef.current.isRunning = false;
   }
 
   // During scrollToIndex, FlashList does not correct the offset for rows that it measures above.
@@ -38,5 +43,6 @@ export function useListAnchor(listRef, anchorKey, topIndex) {
     initialScrollIndex: topIndex > 0 && !isLoaded ? topIndex : undefined,
     onLoad: () => setIsLoaded(true),
     onCommitLayoutEffect: applyAnchor,
+    onTouchStart: cancelJump,
   };
 }

@@ -1,6 +1,8 @@
 // Opens and drives the phone app in a browser page.
 import { getAddresses } from '../../../dev/stack/environment.js';
 
+const SWIPE_STEP_COUNT = 10;
+
 /** Signs `user` in without the code screens. */
 export async function signInAs(page, server, user) {
   const customToken = await server.auth.createCustomToken(user.id);
@@ -45,4 +47,19 @@ export function getVisibleText(scope, text) {
 
 export function openTab(page, name) {
   return page.getByRole('tab', { name, exact: true }).click();
+}
+
+/** Drags a finger along the middle of the screen, from `startY` to `endY`. */
+export async function swipeVertically(page, startY, endY) {
+  const x = page.viewportSize().width / 2;
+  const devtools = await page.context().newCDPSession(page);
+  const dispatchTouch = (type, touchPoints) =>
+    devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+
+  await dispatchTouch('touchStart', [{ x, y: startY }]);
+  for (let step = 1; step <= SWIPE_STEP_COUNT; step += 1) {
+    const y = startY + ((endY - startY) * step) / SWIPE_STEP_COUNT;
+    await dispatchTouch('touchMove', [{ x, y }]);
+  }
+  await dispatchTouch('touchEnd', []);
 }
