@@ -107,6 +107,20 @@ test('a copied day opens on the board', async ({ page, server }) => {
   await expect(page.getByRole('group', { name: 'Wed 18 Jan' })).toContainText('Linen armchair');
 });
 
+test('the product picker never offers the matches of an earlier text', async ({ page, server }) => {
+  await createProduct(server, { code: '00101', name: 'Linen armchair' });
+  await createProduct(server, { code: '00202', name: 'Dome pendant lamp' });
+  await openAsOperator(page, server, `schedule?day=${DAY_KEY}`);
+  await getButton(page, 'New slot').click();
+  await getField(page, 'Product').click();
+  await expect(page.getByRole('option')).toHaveCount(2);
+
+  await getField(page, 'Product').fill('00202');
+  await page.getByRole('option').first().click();
+
+  await expect(getField(page, 'Product')).toHaveValue('Dome pendant lamp · 00202');
+});
+
 test('a slot is moved and extended by dragging', async ({ page, server }) => {
   const { id: productId } = await createProduct(server);
   await createSlots(server, [{ productId, startAt: getTime(12), endAt: getTime(13) }]);

@@ -20,8 +20,11 @@ function usePickerProps(selectedIds) {
   const formatLabel = (product) => localizeField(product, 'name') + LABEL_SEPARATOR + product.code;
 
   // A single picker shows the selection's label in its input, and that text is not a search.
-  const isLabel = typedText.includes(LABEL_SEPARATOR);
-  const { data: matches } = useProductSearch(useSearchText(isLabel ? '' : typedText));
+  const currentText = typedText.includes(LABEL_SEPARATOR) ? '' : typedText.trim();
+  const searchText = useSearchText(currentText);
+  const searchQuery = useProductSearch(searchText);
+  // An earlier text's matches are hidden, or a quick Down and Enter would pick the wrong product.
+  const matches = searchText === currentText ? searchQuery.data : undefined;
   const products = uniqBy([...(matches ?? []), ...selectedProducts], (product) => product.id);
 
   return {
