@@ -1,6 +1,6 @@
 import { MINUTE_MS, priceOrder, ShopError } from '@showcart/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, within } from '@testing-library/react-native';
+import { act, screen, within } from '@testing-library/react-native';
 import { NOW, SHOPPER_DOCUMENTS, USER, USER_ID } from './support/documents';
 import { enterPin, pressButton, updateDocument } from './support/purchase';
 import { advanceTime, renderApp } from './support/renderApp';
@@ -16,13 +16,13 @@ const SECOND_CARD_AND_ADDRESS = {
   },
 };
 
-async function renderCheckout({ user, documents, refusal = new ShopError('TIMEOUT') } = {}) {
+async function renderCheckout({ user, documents, mode, refusal = new ShopError('TIMEOUT') } = {}) {
   const verifyPinAndPay = jest.fn().mockRejectedValue(refusal);
   const backend = await renderApp({
     userId: USER_ID,
     documents: { ...SHOPPER_DOCUMENTS, ...documents, [`users/${USER_ID}`]: { ...USER, ...user } },
     callables: { verifyPinAndPay },
-    route: ['Checkout', { lines: 'lamp:1' }],
+    route: ['Checkout', { lines: 'lamp:1', mode }],
   });
   const listRequests = () => verifyPinAndPay.mock.calls.map(([request]) => request);
   return { backend, verifyPinAndPay, listRequests };
@@ -256,4 +256,18 @@ test('points that leave 50 won bring an offer to adjust them', async () => {
   await pressButton('Use 35,000 points instead');
 
   expect(screen.getByRole('button', { name: 'Pay ₩100' })).toBeEnabled();
+});
+
+test('Pay is disabled once another device has bought a line of this cart', async () => {
+  const path = `users/${USER_ID}/cartItems/lamp`;
+  const { backend } = await renderCheckout({
+    mode: 'cart',
+    documents: { [path]: { productId: 'lamp', optionId: null, quantity: 1, addedAt: NOW } },
+  });
+  expect(await screen.findByRole('button', { name: 'Pay ₩35,100' })).toBeEnabled();
+
+  await act(() => backend.commitWrites([{ type: 'delete', path }]));
+
+  expect(await screen.findByText(/Your cart has changed/)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Pay ₩35,100' })).toBeDisabled();
 });
