@@ -2,7 +2,7 @@
 //
 // A "source" names what to read: `{ document: path }`, or
 // `{ collection: path, where?: [[field, operator, value]], orderBy?: [[field, direction]],
-//    limit?, startAfter?: document }`.
+//    limit?, startAfter?: document, matchesAny? }`. `matchesAny` joins `where` with OR, not AND.
 import { ErrorCode, SECOND_MS, toShopError } from '@showcart/domain';
 import * as firestore from 'firebase/firestore';
 import { httpsCallable } from 'firebase/functions';
@@ -12,9 +12,10 @@ const CALLABLE_TIMEOUT_MS = 30 * SECOND_MS;
 // Every client listens to this document anyway, so watching it costs no further read.
 const CONNECTION_PROBE_PATH = 'storefront/categories';
 
-function buildQuery(db, { collection, where = [], orderBy = [], limit, startAfter }) {
+function buildQuery(db, { collection, where = [], orderBy = [], limit, startAfter, matchesAny }) {
+  const filters = where.map((filter) => firestore.where(...filter));
   const constraints = [
-    ...where.map((filter) => firestore.where(...filter)),
+    ...(matchesAny ? [firestore.or(...filters)] : filters),
     ...orderBy.map((order) => firestore.orderBy(...order)),
   ];
   if (startAfter) {

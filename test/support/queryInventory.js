@@ -45,12 +45,12 @@ export const QUERY_INVENTORY = {
     ],
   },
   'backoffice/src/services/orders.js': {
-    siteCount: 14,
+    siteCount: 15,
     queries: [
       'orders: [status ==], [createdAt >=], [createdAt <], createdAt desc',
       'orders: refundStatus ==, [createdAt >=], [createdAt <], createdAt desc',
       'orders: orderNumber ==, createdAt desc',
-      'orders: recipient.name ==, createdAt desc',
+      'orders: recipient.name in, createdAt desc',
       'orders: recipient.phone ==, createdAt desc',
       'orders: shipment.trackingNumber ==, createdAt desc',
       'orders: status in, createdAt asc',

@@ -7,7 +7,7 @@ import {
   normalizePhone,
   trackingNumberField,
 } from '@showcart/domain';
-import { chunk, difference } from 'es-toolkit';
+import { capitalize, chunk, difference, uniq } from 'es-toolkit';
 import { OPEN_REFUNDS_SOURCE, ORDERS_TO_SHIP_SOURCE } from './queues.js';
 
 export const MAX_BULK_ORDERS = 2000;
@@ -30,26 +30,38 @@ export const ORDER_FILTERS = new Map([
   ['all', []],
 ]);
 
-function buildSearchClause(text) {
-  const orderNumber = normalizeOrderNumber(text);
-  if (orderNumber) return ['orderNumber', '==', orderNumber];
-  const phone = /^[0+]/.test(text) && normalizePhone(text);
-  // A Korean number has at most 10 digits after +82. Longer ones are tracking numbers.
-  if (phone && !/^\+82\d{11}/.test(phone)) return ['recipient.phone', '==', phone];
-  if (trackingNumberField.isValidSync(text)) {
-    return ['shipment.trackingNumber', '==', trackingNumberField.cast(text)];
+/** An order holds the name as its shopper typed it, and Firestore compares text exactly. */
+function listNameSpellings(text) {
+  const words = text.normalize('NFC').split(/\s+/);
+  const name = words.join(' ');
+  const unspacedName = words.join('');
+  if (/^[가-힣]{2,}$/.test(unspacedName)) {
+    return uniq([name, unspacedName, `${unspacedName[0]} ${unspacedName.slice(1)}`]);
   }
-  return ['recipient.name', '==', text.normalize('NFC')];
+  return uniq([name, words.map(capitalize).join(' '), name.toLowerCase(), name.toUpperCase()]);
+}
+
+/** Digits can be valid as several kinds of number, so each valid reading gets a clause. */
+function listSearchClauses(text) {
+  const trackingNumber = trackingNumberField.isValidSync(text) && trackingNumberField.cast(text);
+  return [
+    ['orderNumber', '==', normalizeOrderNumber(text)],
+    ['recipient.phone', '==', normalizePhone(text)],
+    ['shipment.trackingNumber', '==', trackingNumber],
+    ['recipient.name', 'in', listNameSpellings(text)],
+  ].filter(([, , value]) => value);
 }
 
 /** A search covers every order, so it replaces the filter and the day. */
 export function getOrdersSource({ filter, dayKey, searchText }) {
-  const where = searchText ? [buildSearchClause(searchText)] : [...ORDER_FILTERS.get(filter)];
-  if (dayKey && !searchText) {
+  const source = { collection: 'orders', orderBy: [['createdAt', 'desc']] };
+  if (searchText) return { ...source, where: listSearchClauses(searchText), matchesAny: true };
+  const where = [...ORDER_FILTERS.get(filter)];
+  if (dayKey) {
     const dayStart = getDayStart(dayKey);
     where.push(['createdAt', '>=', dayStart], ['createdAt', '<', dayStart + DAY_MS]);
   }
-  return { collection: 'orders', where, orderBy: [['createdAt', 'desc']] };
+  return { ...source, where };
 }
 
 export function readOldestOrdersToShip(backend) {
