@@ -16,7 +16,7 @@ const ZOOM_BY_VIEW = { 1: 1, 2: 1.35, 3: 1.8 };
 // The crop's centre and height as fractions of the photo, where a centred crop would cut the
 // product off. With a `height` the crop may leave the photo, whose plain edge is then repeated.
 const FRAMING_BY_PHOTO_ID = {
-  1120584: { x: 0.48, y: 0.56, height: 1.08 },
+  1120584: { x: 0.48, y: 0.46, height: 1.08 },
   1400011: { y: 0.68 },
   483198: { x: 0.3, height: 1 },
   310026: { y: 0.58 },

@@ -104,9 +104,7 @@ test('from an empty shop, a product is aired, bought, delivered and asked about'
 
   await openOfficePage(office, 'On air');
   await buyFromSchedule(app);
-  await expect(office.getByRole('group', { name: 'Sales before discounts' })).toContainText(
-    '₩39,000',
-  );
+  await expect(office.getByRole('group', { name: 'Sales at live price' })).toContainText('₩39,000');
   await expect(office.getByRole('group', { name: 'Stock left' })).toContainText('29');
 
   await shipOrder(office);

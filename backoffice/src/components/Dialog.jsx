@@ -12,7 +12,6 @@ export function Dialog({ title, size = 'md', isBusy = false, onClose, children }
       opened
       centered
       size={size}
-      radius="xl"
       padding={24}
       zIndex={250}
       closeOnEscape={false}
@@ -20,7 +19,7 @@ export function Dialog({ title, size = 'md', isBusy = false, onClose, children }
       onClose={onClose}
     >
       <Modal.Overlay />
-      <Modal.Content>
+      <Modal.Content radius="xl">
         <Modal.Header role="presentation" pb={12}>
           <Modal.Title fz={18} fw={700}>
             {title}
@@ -44,10 +43,12 @@ export function ConfirmDialog({
   action,
   onConfirm,
   onClose,
+  children,
 }) {
   const { t } = useTranslation();
   return (
     <Dialog title={title} isBusy={action?.isPending} onClose={onClose}>
+      {children}
       <Text>{message}</Text>
       <ErrorAlert error={action?.error} />
       <Group justify="flex-end" gap={8}>

@@ -45,6 +45,10 @@ export function WonField(props) {
   );
 }
 
+export function PercentField(props) {
+  return <NumberField rightSection="%" rightSectionWidth={42} {...props} />;
+}
+
 export function SelectField({ form, name, ...inputProps }) {
   return <Select {...useFieldProps(form, name)} allowDeselect={false} {...inputProps} />;
 }
@@ -71,15 +75,20 @@ export function DateTimeField({ form, name, ...inputProps }) {
 }
 
 /** A day in Korea. The form value is its start or, with `isPeriodEnd`, the next day's start. */
-export function DayField({ form, name, isPeriodEnd = false, ...inputProps }) {
+export function DayField({ form, name, isPeriodEnd = false, description, ...inputProps }) {
+  const { formatDate } = useFormat();
   const { value: time, onChange, ...field } = useFieldProps(form, name);
   const toTime = (dayKey) => getDayStart(dayKey) + (isPeriodEnd ? DAY_MS : 0);
+  const shownTime = time && time - (isPeriodEnd ? 1 : 0);
+  // The browser's locale orders the input's day and month, so the date is also spelled out.
+  const hints = [shownTime && formatDate(shownTime, 'date'), description];
   return (
     <TextInput
       type="date"
       max="2099-12-31"
       {...field}
-      value={time === null ? '' : getDayKey(time - (isPeriodEnd ? 1 : 0))}
+      description={hints.filter(Boolean).join(' · ')}
+      value={shownTime === null ? '' : getDayKey(shownTime)}
       onChange={({ target }) => onChange(target.value ? toTime(target.value) : null)}
       {...inputProps}
     />

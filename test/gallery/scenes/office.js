@@ -69,6 +69,6 @@ export const scenes = [
   { ...createScene('no-role', '', waitForText('not an operator')), user: 'mina' },
   createScene('on-air', 'on-air', waitForText('in the last 24 hours')),
   createScene('on-air-offline', 'on-air', waitForText('in the last 24 hours'), goOffline),
-  createScene('activity', 'activity', once(recordChanges), waitForText('Moved 1 order')),
+  createScene('activity', 'activity', once(recordChanges), waitForText('Updated 1 order')),
   createScene('diagnostics', 'diagnostics', once(recordErrors), waitForText('Galaxy S24')),
 ];

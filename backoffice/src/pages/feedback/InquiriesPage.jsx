@@ -53,7 +53,7 @@ function QuestionCell({ inquiry: { text, authorName, mediaUrls, answer } }) {
         )}
       </Group>
       {answer && (
-        <Text size="xs" c="dimmed" mt={4} lineClamp={2} className={classes.postText}>
+        <Text size="xs" mt={4} lineClamp={2} className={classes.postText}>
           {t('inquiries.answerExcerpt', { answer })}
         </Text>
       )}
@@ -87,7 +87,7 @@ export function InquiriesPage() {
     },
     {
       header: t(`inquiries.${status}.time`),
-      width: { base: 96, md: 170 },
+      width: { base: isQueue ? 96 : 132, md: 170 },
       renderCell: ({ createdAt, answeredAt }) =>
         isQueue ? <WaitingTime since={createdAt} /> : formatDate(answeredAt, 'dateTime'),
     },

@@ -88,7 +88,7 @@ export function ReviewsPage() {
   const emptyState = (
     <EmptyState
       icon={IoStarOutline}
-      title={t('reviews.emptyTitle')}
+      title={t('reviews.emptyTitle', { context: filter })}
       message={t(`reviews.emptyMessages.${filter}`)}
     />
   );

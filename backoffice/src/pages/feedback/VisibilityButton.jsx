@@ -1,10 +1,10 @@
-import { Button } from '@mantine/core';
+import { Button, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { useTranslation } from 'react-i18next';
 import { ConfirmDialog } from '../../components/index.js';
 import { useOperatorAction } from '../../hooks/useAction.js';
 
-function HideDialog({ reviewId, onClose }) {
+function HideDialog({ review, onClose }) {
   const { t } = useTranslation('feedback');
   const action = useOperatorAction('setReviewHidden', {
     successMessage: t('reviews.hiddenToast'),
@@ -17,9 +17,13 @@ function HideDialog({ reviewId, onClose }) {
       message={t('reviews.hideMessage')}
       confirmLabel={t('reviews.hideConfirm')}
       action={action}
-      onConfirm={() => action.run({ reviewId, isHidden: true })}
+      onConfirm={() => action.run({ reviewId: review.id, isHidden: true })}
       onClose={onClose}
-    />
+    >
+      <Text fw={600} lineClamp={3}>
+        “{review.text}”
+      </Text>
+    </ConfirmDialog>
   );
 }
 
@@ -41,7 +45,7 @@ export function VisibilityButton({ review }) {
       >
         {t(review.isHidden ? 'reviews.restore' : 'reviews.hide')}
       </Button>
-      {isConfirming && <HideDialog reviewId={review.id} onClose={confirmation.close} />}
+      {isConfirming && <HideDialog review={review} onClose={confirmation.close} />}
     </>
   );
 }

@@ -60,6 +60,7 @@ export function SalesChart({ slots, productsById, now }) {
       tickLine="none"
       gridColor="var(--sc-border)"
       textColor="var(--sc-text-secondary)"
+      barChartProps={{ margin: { top: 12, right: 8 } }}
       maxBarWidth={40}
       barProps={{ radius: [6, 6, 0, 0], isAnimationActive: false }}
       xAxisProps={{ tickFormatter: formatClockTime, minTickGap: 24 }}

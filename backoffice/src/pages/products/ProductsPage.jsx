@@ -1,5 +1,5 @@
 // The catalogue: search, filters, and the editors of products, stock and categories.
-import { Badge, Group, Select, Text } from '@mantine/core';
+import { Badge, Button, Group, Select, Text } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { PAGE_SIZE } from '@showcart/domain';
 import { useState } from 'react';
@@ -77,6 +77,7 @@ function useColumns(products, { onEdit, onAdjustStock }) {
     },
     {
       header: t('shell:status'),
+      align: 'center',
       renderCell: ({ status }) => (
         <Badge color={STATUS_TONES[status]}>{t(`labels.${status}`)}</Badge>
       ),
@@ -108,7 +109,14 @@ export function ProductsPage() {
     onEdit: setEditedProduct,
     onAdjustStock: setStockProduct,
   });
-  const emptyKey = searchText || categoryId || filter !== 'all' ? 'noMatch' : 'empty';
+  const isFiltered = searchText !== '' || categoryId !== '' || filter !== 'all';
+  const emptyKey = isFiltered ? 'noMatch' : 'empty';
+
+  function clearFilters() {
+    setTypedText('');
+    setCategoryId('');
+    setFilter('all');
+  }
 
   const actions = (
     <>
@@ -160,7 +168,13 @@ export function ProductsPage() {
               icon={IoPricetagsOutline}
               title={t(`${emptyKey}.title`)}
               message={t(`${emptyKey}.message`)}
-            />
+            >
+              {isFiltered && (
+                <Button variant="light" onClick={clearFilters}>
+                  {t('showAll')}
+                </Button>
+              )}
+            </EmptyState>
           }
         />
         {searchText && query.data?.length === PAGE_SIZE && (

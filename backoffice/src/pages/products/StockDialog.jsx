@@ -3,7 +3,7 @@ import { Button, Group, NumberInput, Stack, Text } from '@mantine/core';
 import { formatNumber } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { IoSwapVertical } from 'react-icons/io5';
+import { IoCreateOutline } from 'react-icons/io5';
 import { v4 as createId } from 'uuid';
 import { useFormat } from '../../appModules.js';
 import { Dialog, ErrorAlert, ProductLabel } from '../../components/index.js';
@@ -24,7 +24,7 @@ export function StockButton({ product, count, onClick }) {
       size="sm"
       px={10}
       color={count === 0 ? 'warning' : 'primary'}
-      rightSection={<IoSwapVertical size={16} aria-hidden />}
+      rightSection={<IoCreateOutline size={16} aria-hidden />}
       aria-label={`${t('stock.title')}: ${localizeField(product, 'name')}, ${text}`}
       onClick={onClick}
     >

@@ -17,7 +17,7 @@ import {
   FieldRow,
   FormPanel,
   MultiSelectField,
-  NumberField,
+  PercentField,
   ProductListField,
   SelectField,
   WonField,
@@ -64,7 +64,7 @@ export function CardDiscountPanel({ cardDiscount, onClose }) {
       <FieldRow>
         <IssuerAndPeriodFields form={form} now={now} />
         <WonField form={form} name="minSpend" label={t('fields.minSpend')} />
-        <NumberField form={form} name="rate" label={t('fields.rate')} rightSection="%" />
+        <PercentField form={form} name="rate" label={t('fields.rate')} />
         <WonField form={form} name="maxAmount" label={t('fields.maxDiscount')} />
       </FieldRow>
       <ProductListField

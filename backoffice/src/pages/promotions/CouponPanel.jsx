@@ -5,6 +5,7 @@ import {
   FieldRow,
   FormPanel,
   NumberField,
+  PercentField,
   SelectField,
   TextField,
   WonField,
@@ -54,7 +55,7 @@ export function CouponPanel({ coupon, onClose }) {
         <WonField form={form} name="minSpend" label={t('fields.minSpend')} />
         {form.values.type === 'rate' ? (
           <>
-            <NumberField form={form} name="value" label={t('fields.rate')} rightSection="%" />
+            <PercentField form={form} name="value" label={t('fields.rate')} />
             <WonField
               form={form}
               name="maxDiscount"
