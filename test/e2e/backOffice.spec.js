@@ -278,7 +278,7 @@ test('the orders of a packing list are shipped from a tracking file', async ({ p
     '주문번호,운송장번호',
     ...rows.map(([orderNumber]) => `${orderNumber},001234567890`),
   ]);
-  await chooseOption(page, 'Carrier for rows that name none', 'Hanjin Express');
+  await chooseOption(page, 'Default carrier (optional)', 'Hanjin Express');
   await saveForm(page, 'Ship 2 orders');
 
   const shippedOrder = {

@@ -90,6 +90,9 @@ export function FilePreview({ preview, columns }) {
       {faultyRows.length === 0 && unusualRows.length > 0 && (
         <Notice tone="warning">{t('warningCount', { count: unusualRows.length })}</Notice>
       )}
+      <Text size="sm" fw={600}>
+        {t('rowCount', { count: rows.length })}
+      </Text>
       <DataTable
         label={t('preview')}
         maxHeight="38dvh"

@@ -59,12 +59,20 @@ export function MultiSelectField({ form, name, ...inputProps }) {
   );
 }
 
+/** The browser's locale orders a date input's day and month, so the date is also spelled out. */
+function useDateDescription(time, style, hint) {
+  const { formatDate } = useFormat();
+  return [time && formatDate(time, style), hint].filter(Boolean).join(' · ');
+}
+
 /** A date and time in Korea, whatever the computer's zone. The form value is epoch milliseconds. */
-export function DateTimeField({ form, name, ...inputProps }) {
+export function DateTimeField({ form, name, description, ...inputProps }) {
   const { value: time, onChange, ...field } = useFieldProps(form, name);
+  const dateDescription = useDateDescription(time, 'dateTime', description);
   return (
     <TextInput
       type="datetime-local"
+      description={dateDescription}
       max="2099-12-31T23:59"
       {...field}
       value={time === null ? '' : `${getDayKey(time)}T${formatClockTime(time)}`}
@@ -76,18 +84,16 @@ export function DateTimeField({ form, name, ...inputProps }) {
 
 /** A day in Korea. The form value is its start or, with `isPeriodEnd`, the next day's start. */
 export function DayField({ form, name, isPeriodEnd = false, description, ...inputProps }) {
-  const { formatDate } = useFormat();
   const { value: time, onChange, ...field } = useFieldProps(form, name);
   const toTime = (dayKey) => getDayStart(dayKey) + (isPeriodEnd ? DAY_MS : 0);
   const shownTime = time && time - (isPeriodEnd ? 1 : 0);
-  // The browser's locale orders the input's day and month, so the date is also spelled out.
-  const hints = [shownTime && formatDate(shownTime, 'date'), description];
+  const dateDescription = useDateDescription(shownTime, 'date', description);
   return (
     <TextInput
       type="date"
       max="2099-12-31"
       {...field}
-      description={hints.filter(Boolean).join(' · ')}
+      description={dateDescription}
       value={shownTime === null ? '' : getDayKey(shownTime)}
       onChange={({ target }) => onChange(target.value ? toTime(target.value) : null)}
       {...inputProps}

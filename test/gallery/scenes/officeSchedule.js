@@ -71,6 +71,6 @@ export const scenes = [
       '23:00,01:00,115,99000',
       '01:00,02:00,00115,',
     ),
-    waitForText('have a fault'),
+    waitForText('have errors'),
   ),
 ];

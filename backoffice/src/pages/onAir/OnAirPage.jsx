@@ -74,15 +74,17 @@ export function OnAirPage() {
   const query = useSchedule(dayKeys);
   return (
     <Page title={t('pages.onAir')} subtitle={`${formatDate(now, 'dateTime')} · ${t('koreaTime')}`}>
-      <QueryState query={query} skeletonRowCount={8}>
-        {(schedule) => (
-          <Dashboard
-            schedule={schedule}
-            now={now}
-            windowEndAt={getDayPeriod(dayKeys.at(-1)).endAt}
-          />
-        )}
-      </QueryState>
+      {query.data ? (
+        <Dashboard
+          schedule={query.data}
+          now={now}
+          windowEndAt={getDayPeriod(dayKeys.at(-1)).endAt}
+        />
+      ) : (
+        <Section>
+          <QueryState query={query} skeletonRowCount={8} />
+        </Section>
+      )}
     </Page>
   );
 }

@@ -55,6 +55,7 @@ export function ImportTrackingDialog({ onClose }) {
       <Select
         maw={320}
         label={t('tracking.defaultCarrier')}
+        placeholder={t('tracking.defaultCarrierHint')}
         data={carrierOptions}
         disabled={move.isPending}
         value={input.carrier}

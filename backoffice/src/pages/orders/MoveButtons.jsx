@@ -109,8 +109,12 @@ export function MoveButtons({ orders, onMoved }) {
 
   return (
     <>
-      {possibleRequests.map((candidate) => (
-        <Button key={candidate.status} onClick={() => setRequest(candidate)}>
+      {possibleRequests.map((candidate, index) => (
+        <Button
+          key={candidate.status}
+          variant={index === possibleRequests.length - 1 ? 'filled' : 'outline'}
+          onClick={() => setRequest(candidate)}
+        >
           {t(`move.${candidate.status}.label`)}
         </Button>
       ))}

@@ -89,7 +89,7 @@ export function OrderDetails({ order }) {
         )}
         {FULFILMENT_STATUSES.includes(order.status) && (
           <DetailRow label={t('details.pointsEarned')}>
-            {formatNumber(order.pointsEarned)}
+            {t('details.points', { points: formatNumber(order.pointsEarned) })}
           </DetailRow>
         )}
         {failure && (

@@ -59,7 +59,7 @@ function useDetailColumns(onOpenOrder) {
   ];
 }
 
-export function OrderTable({ source, emptyKey, onOpenOrder }) {
+export function OrderTable({ source, emptyKey, emptyAction, onOpenOrder }) {
   const { t } = useTranslation('orders');
   const query = usePagedQuery(source);
   const [selection, setSelection] = useState([]);
@@ -102,7 +102,9 @@ export function OrderTable({ source, emptyKey, onOpenOrder }) {
             icon={IoCubeOutline}
             title={t(`${emptyKey}.title`)}
             message={t(`${emptyKey}.message`)}
-          />
+          >
+            {emptyAction}
+          </EmptyState>
         }
       />
       {selectedOrders.length > 0 && (

@@ -1,5 +1,5 @@
 // The order queue: search, filters, the packing list and tracking numbers from a file.
-import { Group, TextInput } from '@mantine/core';
+import { Button, Group, TextInput } from '@mantine/core';
 import { useDisclosure } from '@mantine/hooks';
 import { hashKey } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -77,6 +77,13 @@ export function OrdersPage() {
         <OrderTable
           key={hashKey([source])}
           source={source}
+          emptyAction={
+            searchText && (
+              <Button variant="light" onClick={() => setTypedText('')}>
+                {t('clearSearch')}
+              </Button>
+            )
+          }
           onOpenOrder={setOpenOrderId}
           emptyKey={searchText ? 'noMatch' : 'empty'}
         />

@@ -26,7 +26,7 @@ export function SelectionBar({ source, orders, onChange }) {
       px={16}
       radius="lg"
       shadow="md"
-      bd="1px solid var(--sc-border)"
+      bd="1px solid var(--sc-primary)"
     >
       <Group gap={8}>
         <Text fw={700} role="status">

@@ -1,5 +1,5 @@
 import { Divider, Text, Title } from '@mantine/core';
-import { DAY_MS, dayCopySchema, getDayKey } from '@showcart/domain';
+import { dayCopySchema, getDayKey } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { DayField, FieldRow, FormPanel, ProductLabel, QueryState } from '../../components/index.js';
 import { useActionForm } from '../../hooks/useActionForm.js';
@@ -33,7 +33,7 @@ export function CopyDayPanel({ sourceDay, onShowDay, onClose }) {
   const panel = useActionForm({
     actionName: 'copyDay',
     schema: dayCopySchema,
-    createValues: () => ({ sourceDay, targetDay: sourceDay + DAY_MS }),
+    createValues: () => ({ sourceDay, targetDay: null }),
     onSaved: ({ targetDay }) => onShowDay(getDayKey(targetDay)),
     onClose,
   });

@@ -14,7 +14,7 @@ import {
 } from 'react-icons/io5';
 import { useSearchParams } from 'react-router';
 import { getProductSource, useFormat } from '../../appModules.js';
-import { HeaderButton, Page, QueryState, Section } from '../../components/index.js';
+import { HeaderButton, Notice, Page, QueryState, Section } from '../../components/index.js';
 import { useAction } from '../../hooks/useAction.js';
 import { useSchedule } from '../../hooks/useSchedule.js';
 import { useNow } from '../../hooks/useServerStatus.js';
@@ -80,6 +80,11 @@ export function SchedulePage() {
     setEditedSlot({ startAt, endAt: Math.min(endAt, startAt + HOUR_MS) });
   }
 
+  function addSlotInFirstGap() {
+    if (gaps.length > 0) addSlot(gaps[0]);
+    else setEditedSlot({ startAt: null, endAt: null });
+  }
+
   const subtitleParts = [
     `${formatDate(week.startAt, 'monthDay')} – ${formatDate(week.endAt - 1, 'monthDay')}`,
     t('shell:koreaTime'),
@@ -102,12 +107,7 @@ export function SchedulePage() {
       <HeaderButton icon={IoCloudUploadOutline} onClick={() => setOpenTool('import')}>
         {t('import.open')}
       </HeaderButton>
-      <HeaderButton
-        icon={IoAdd}
-        isPrimary
-        disabled={!query.data}
-        onClick={() => addSlot(gaps[0] ?? { startAt: remainingWeek.startAt })}
-      >
+      <HeaderButton icon={IoAdd} isPrimary disabled={!query.data} onClick={addSlotInFirstGap}>
         {t('slot.new')}
       </HeaderButton>
     </>
@@ -119,6 +119,7 @@ export function SchedulePage() {
       actions={actions}
     >
       <Section p={12}>
+        {query.data?.slots.length === 0 && <Notice tone="primary">{t('emptyWeek')}</Notice>}
         <QueryState query={query} skeletonRowCount={10}>
           {(schedule) => (
             <WeekBoard

@@ -19,9 +19,9 @@ export function SlotCard({ slot, product, sales, day, now, onEdit }) {
     return sales ? t('sold', { quantity: sales.quantity }) : formatClockPeriod(slot);
   }
 
+  const name = localizeField(product, 'name');
   const companionSuffix = slot.companions.length > 0 ? ` +${slot.companions.length}` : '';
-  const name = localizeField(product, 'name') + companionSuffix;
-  const label = `${formatClockPeriod(slot)} ${name}, ${formatDetail()}`;
+  const label = `${formatClockPeriod(slot)} ${name}${companionSuffix}, ${formatDetail()}`;
   return (
     <div
       className={classes.block}
@@ -41,6 +41,7 @@ export function SlotCard({ slot, product, sales, day, now, onEdit }) {
           <span className={classes.name}>{name}</span>
           <span className={classes.detail}>{formatDetail()}</span>
         </span>
+        {companionSuffix && <span className={classes.companionCount}>{companionSuffix}</span>}
         {slot.endAt <= day.endAt && <span className={classes.resizeHandle} data-resize-handle />}
       </button>
     </div>

@@ -11,6 +11,7 @@ import {
   FieldRow,
   FormPanel,
   ListField,
+  Notice,
   ProductField,
   TextField,
   WarningList,
@@ -19,7 +20,7 @@ import {
 import { useOperatorAction } from '../../hooks/useAction.js';
 import { useActionForm } from '../../hooks/useActionForm.js';
 import { useLiveQuery } from '../../hooks/useSourceQuery.js';
-import { listOfferWarnings, listPeriodWarnings } from './slotWarnings.js';
+import { getSlotState, listOfferWarnings, listPeriodWarnings } from './slotWarnings.js';
 
 const PRICE_WARNING_DELAY_MS = 800;
 
@@ -90,6 +91,9 @@ export function SlotPanel({ slot, now, onClose }) {
     isErrorInline: true,
   });
   const { form } = panel;
+  const liveNotice = slot.id && getSlotState(slot, now) === 'live' && (
+    <Notice tone="warning">{t('slot.liveNotice')}</Notice>
+  );
 
   const removeButton = (
     <Button variant="subtle" color="error" onClick={removal.open}>
@@ -103,6 +107,7 @@ export function SlotPanel({ slot, now, onClose }) {
       title={slot.id ? t('slot.edit') : t('slot.new')}
       secondaryAction={slot.id && removeButton}
     >
+      {liveNotice}
       <OfferFields form={form} offer={form.values} />
       <FieldRow>
         <DateTimeField
@@ -141,7 +146,9 @@ export function SlotPanel({ slot, now, onClose }) {
           action={removeAction}
           onConfirm={() => removeAction.run({ id: slot.id, revision: slot.revision })}
           onClose={removal.close}
-        />
+        >
+          {liveNotice}
+        </ConfirmDialog>
       )}
     </FormPanel>
   );

@@ -116,6 +116,19 @@
   -webkit-line-clamp: 2;
 }
 
+.companionCount {
+  position: absolute;
+  top: 0;
+  left: 0;
+  padding: 0 5px;
+  border-radius: 8px;
+  background: var(--sc-text);
+  color: var(--sc-card);
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 14px;
+}
+
 .detail {
   color: var(--sc-text-secondary);
   white-space: nowrap;
