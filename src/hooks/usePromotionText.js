@@ -34,7 +34,11 @@ export function usePromotionText() {
   }
 
   function formatInstalmentOffer({ months }) {
-    return t('terms.instalments', { months: months.join(t('terms.monthSeparator')) });
+    return t('terms.instalments', {
+      context: months.length > 1 ? 'choice' : undefined,
+      otherMonths: months.slice(0, -1).join(t('terms.monthSeparator')),
+      months: months[months.length - 1],
+    });
   }
 
   return {

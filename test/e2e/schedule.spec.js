@@ -68,7 +68,7 @@ test('a phone whose clock is an hour fast shows the right show, price and countd
   const show = getShow(page, liveSlot);
   await expect(show.getByText('ON AIR', { exact: true })).toBeVisible();
   await expect(show.getByText('₩39,000')).toBeVisible();
-  await expect(show.getByText(/^2\dm \d+s left$/)).toBeVisible();
+  await expect(show.getByText(/^2\dm\s\d+s left$/)).toBeVisible();
 });
 
 test('an open schedule returns to the regular price when the slot ends', async ({

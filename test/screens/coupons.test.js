@@ -114,7 +114,7 @@ test("Card benefits groups an issuer's discount and instalments, and marks the s
     '5% instant discount',
     'No minimum · up to ₩3,000 · until 31 Jan',
     'Dome pendant lamp',
-    '2, 3 months interest-free',
+    '2 or 3 months interest-free',
   ]) {
     expect(await issuerCard.findByText(text)).toBeOnTheScreen();
   }

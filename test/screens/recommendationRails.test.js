@@ -82,7 +82,7 @@ test('each recommendation shows its reason', async () => {
   await renderWithList();
 
   expect(await screen.findByText('Because you like Garden')).toBeOnTheScreen();
-  expect(screen.getByText('Goes with your Armchair')).toBeOnTheScreen();
+  expect(screen.getByText('Goes with “Armchair”')).toBeOnTheScreen();
 });
 
 test('the product on air moves to the front', async () => {
@@ -128,7 +128,7 @@ test('View all opens the whole list', async () => {
   );
 
   expect(await screen.findByRole('button', { name: 'Preferences' })).toBeOnTheScreen();
-  expect(screen.getByText('Goes with your Armchair')).toBeOnTheScreen();
+  expect(screen.getByText('Goes with “Armchair”')).toBeOnTheScreen();
 });
 
 test('the "For you" filter of the Schedule keeps the recommended shows', async () => {

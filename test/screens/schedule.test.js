@@ -143,7 +143,9 @@ test("a slot's link opens its day", async () => {
 test("a removed slot's link says so", async () => {
   await renderSchedule([LIVE_SHOW], { slotId: 'removed' });
 
-  expect(await screen.findByText('This show is no longer in the schedule.')).toBeOnTheScreen();
+  expect(
+    await screen.findByText('The show in that link is no longer in the schedule.'),
+  ).toBeOnTheScreen();
 });
 
 test("Share sends the show's name, time and link", async () => {

@@ -14,7 +14,9 @@ const VARIANTS = {
   neutral: { background: 'background', border: 'background', content: 'text' },
   danger: { background: 'error', border: 'error', content: 'onPrimary' },
   onGradient: { background: 'onGradient', border: 'onGradient', content: 'brand' },
+  inactive: { background: 'border', border: 'border', content: 'textSecondary' },
 };
+const FILLED_VARIANTS = ['primary', 'danger'];
 
 export function Button({
   label,
@@ -30,7 +32,9 @@ export function Button({
   const { colors } = useTheme();
   // Large text needs the whole width for the label.
   const hasIcon = !useIsStackedLayout() && Boolean(icon);
-  const { background, border, content } = VARIANTS[variant];
+  // A faded fill would make a label such as "Sold out" or the total hard to read.
+  const isInactive = disabled && !isLoading && FILLED_VARIANTS.includes(variant);
+  const { background, border, content } = VARIANTS[isInactive ? 'inactive' : variant];
   return (
     <Touchable
       aria-label={label}
@@ -39,6 +43,7 @@ export function Button({
       style={[
         styles.button,
         { backgroundColor: colors[background], borderColor: colors[border] },
+        isInactive && styles.opaque,
         isCompact && styles.compact,
         isFlexible && styles.flexible,
         style,
@@ -67,6 +72,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.button,
     borderWidth: 1,
   },
+  opaque: { opacity: 1 },
   compact: { minHeight: sizes.touchTarget, minWidth: 60 },
   flexible: { flexGrow: 1 },
 });

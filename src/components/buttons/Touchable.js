@@ -7,7 +7,7 @@ export function Touchable({ role = 'button', onPress, disabled, style, ...props 
       role={role}
       disabled={disabled}
       onPress={() => onPress()}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={({ pressed }) => [disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -8,9 +8,18 @@ import { Icon } from '../text/Icon';
 import { ProductImage } from './ProductImage';
 
 /** A product's photo and name. `details` are joined on one line, after the option's label. */
-export function ItemRow({ product, option, details = [], imageSize = 68, hasChevron, children }) {
+export function ItemRow({
+  product,
+  nameSuffix,
+  option,
+  details = [],
+  imageSize = 68,
+  hasChevron,
+  children,
+}) {
   const { localizeField } = useFormat();
   const isStacked = useIsStackedLayout();
+  const name = localizeField(product, 'name');
   const detailText = [option && localizeField(option, 'label'), ...details]
     .filter(Boolean)
     .join(' · ');
@@ -18,7 +27,7 @@ export function ItemRow({ product, option, details = [], imageSize = 68, hasChev
     <Row gap={spacing.md}>
       <ProductImage uri={product.images[0]} size={isStacked ? sizes.touchTarget : imageSize} />
       <View style={styles.text}>
-        <AppText variant="bodyStrong">{localizeField(product, 'name')}</AppText>
+        <AppText variant="bodyStrong">{nameSuffix ? `${name} ${nameSuffix}` : name}</AppText>
         {detailText !== '' && (
           <AppText variant="caption" color="textSecondary">
             {detailText}

@@ -10,7 +10,7 @@ import { IconTile } from './IconTile';
  * With `onPress` the whole row is a button, so `trailing` must not hold another control. `detail`,
  * such as a badge or an amount, stands beside the text, or below it under large text.
  */
-export function ListRow({ icon, tone, title, subtitle, detail, trailing, ...props }) {
+export function ListRow({ icon, tone, title, subtitle, detail, trailing, maxScale, ...props }) {
   const isStacked = useIsStackedLayout();
   const Container = props.onPress ? Touchable : View;
   const chevron = props.onPress && <Icon name="chevron-forward" size={18} color="textSecondary" />;
@@ -18,11 +18,15 @@ export function ListRow({ icon, tone, title, subtitle, detail, trailing, ...prop
     <Container style={styles.row} {...props}>
       {icon && !isStacked && <IconTile icon={icon} tone={tone} />}
       <View style={styles.text}>
-        <AppText variant="bodyStrong" color={tone === 'error' ? 'error' : 'text'}>
+        <AppText
+          variant="bodyStrong"
+          maxScale={maxScale}
+          color={tone === 'error' ? 'error' : 'text'}
+        >
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" color="textSecondary">
+          <AppText variant="caption" maxScale={maxScale} color="textSecondary">
             {subtitle}
           </AppText>
         )}

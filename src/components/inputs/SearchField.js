@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { useTheme } from '@/context/ThemeContext';
 import { useTypography } from '@/hooks/useTextScale';
-import { radius, sizes, spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, radius, sizes, spacing } from '@/theme';
 import { IconButton } from '../buttons/IconButton';
 import { Icon } from '../text/Icon';
 
@@ -11,7 +11,7 @@ const MAX_QUERY_LENGTH = 60;
 export function SearchField({ label, value, onChangeText, ...inputProps }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { style, maxFontSizeMultiplier } = useTypography('body');
+  const { style, maxFontSizeMultiplier } = useTypography('body', MAX_BAR_TEXT_SCALE);
   return (
     <View style={[styles.field, { backgroundColor: colors.card, borderColor: colors.primary }]}>
       <Icon name="search" color="textSecondary" />

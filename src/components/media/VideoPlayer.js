@@ -78,7 +78,7 @@ const styles = StyleSheet.create({
   frame: { overflow: 'hidden' },
   widescreen: { width: '100%', aspectRatio: 16 / 9 },
   video: { position: 'absolute', width: '100%', height: '100%' },
-  soundButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+  soundButton: { position: 'absolute', top: spacing.sm, right: spacing.gutter },
   error: {
     flex: 1,
     alignItems: 'center',

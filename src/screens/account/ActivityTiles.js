@@ -15,6 +15,7 @@ import { spacing } from '@/theme';
 function Tile({ routeName, icon, label, count = '–' }) {
   const navigation = useNavigation();
   const isStacked = useIsStackedLayout();
+  const countText = <AppText variant="title">{count}</AppText>;
   return (
     <Touchable
       aria-label={`${label}, ${count}`}
@@ -23,10 +24,16 @@ function Tile({ routeName, icon, label, count = '–' }) {
     >
       <Card style={[styles.tile, isStacked && styles.row]}>
         <Icon name={icon} size={24} color="primary" />
-        <AppText variant="title">{count}</AppText>
-        <AppText variant="caption" color="textSecondary" align="center">
+        {!isStacked && countText}
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align={isStacked ? 'left' : 'center'}
+          isFlexible={isStacked}
+        >
           {label}
         </AppText>
+        {isStacked && countText}
       </Card>
     </Touchable>
   );

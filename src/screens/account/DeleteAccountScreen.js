@@ -25,17 +25,8 @@ export function DeleteAccountScreen({ navigation }) {
   const [isProofOpen, setIsProofOpen] = useState(false);
   const textValues = { points: pointsBalance, days: PURGE_DELAY_DAYS };
 
-  const deleteButton = (
-    <Button
-      variant="danger"
-      label={t('confirm')}
-      disabled={!isAcknowledged || hasActiveOrders || !isOnline}
-      onPress={() => setIsProofOpen(true)}
-    />
-  );
-
   return (
-    <Screen title={t('title')} footer={deleteButton}>
+    <Screen title={t('title')}>
       {hasActiveOrders && (
         <Notice
           tone="warning"
@@ -71,6 +62,12 @@ export function DeleteAccountScreen({ navigation }) {
           />
         </Card>
       )}
+      <Button
+        variant="danger"
+        label={t('confirm')}
+        disabled={!isAcknowledged || hasActiveOrders || !isOnline}
+        onPress={() => setIsProofOpen(true)}
+      />
       {isProofOpen && <DeletionProofSheet onClose={() => setIsProofOpen(false)} />}
     </Screen>
   );

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText, Card, GroupLabel, Icon, ListRow, Screen } from '@/components';
 import { useAdapters } from '@/context/AdaptersContext';
 import { openExternalUrl } from '@/services/externalLinks';
-import { spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, spacing } from '@/theme';
 
 const TOPICS = ['livePrice', 'savings', 'pin', 'pendingPayment', 'cancel', 'returns', 'code'];
 
@@ -50,6 +50,7 @@ export function HelpScreen() {
           icon="mail-outline"
           title={t('email')}
           subtitle={supportEmail}
+          maxScale={MAX_BAR_TEXT_SCALE}
           onPress={() => openExternalUrl(`mailto:${supportEmail}`)}
         />
       </Card>

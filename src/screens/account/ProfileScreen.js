@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, ListRow, Screen } from '@/components';
 import { useSession } from '@/context/SessionContext';
 import { showToast } from '@/services/toast';
+import { MAX_BAR_TEXT_SCALE } from '@/theme';
 import { ProfileForm } from './ProfileForm';
 
 export function ProfileScreen({ navigation }) {
@@ -20,6 +21,7 @@ export function ProfileScreen({ navigation }) {
         <Card isList>
           <ListRow
             icon="key-outline"
+            maxScale={MAX_BAR_TEXT_SCALE}
             title={formatDestination(destination)}
             subtitle={t('profile.signsInWith')}
           />

@@ -81,7 +81,6 @@ export function SignInForm({ initialNotice }) {
         form={form}
         name="destination"
         label={t('destination.label', textOptions)}
-        placeholder={t('destination.example')}
         inputMode="email"
         autoCapitalize="none"
         autoComplete="email"

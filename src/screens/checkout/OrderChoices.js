@@ -3,7 +3,6 @@ import { formatNumber, formatPostalAddress } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { ActionRow, Button, Card, ListRow } from '@/components';
 import { useFormat } from '@/hooks/useFormat';
-import { usePromotionText } from '@/hooks/usePromotionText';
 
 export function describeInstalments(t, months) {
   return months === 0
@@ -26,14 +25,16 @@ function RecipientRow({ recipient, isGift, onPress }) {
   );
 }
 
-function CouponRow({ quote: { coupon, couponOffers }, onPress }) {
+function CouponRow({ quote: { coupon, couponOffers, breakdown }, onPress }) {
   const { t } = useTranslation('checkout');
-  const { formatCouponValue } = usePromotionText();
+  const { formatWon } = useFormat();
+  // A capped coupon's rate would overstate what it saves on this order.
+  const amount = formatWon(breakdown.couponDiscount);
   const isBest = coupon !== null && coupon === couponOffers[0].coupon;
   return (
     <ListRow
       icon="ticket-outline"
-      title={coupon ? formatCouponValue(coupon) : t('coupon.none')}
+      title={coupon ? t('coupons:terms.amountOff', { amount }) : t('coupon.none')}
       subtitle={t(isBest ? 'coupon.best' : 'coupon.owned', { count: couponOffers.length })}
       onPress={onPress}
     />

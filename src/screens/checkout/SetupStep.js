@@ -22,8 +22,8 @@ export function findMissingStep(user, { recipient, quote }) {
 export function SetupStep({ step, lines }) {
   const { t } = useTranslation('checkout');
   const isCardStep = step === 'card';
-  // Nothing above the card form scrolls, so large text would leave the form no room.
-  const isHintHidden = useIsStackedLayout() && isCardStep;
+  // Under large text the hint would push the form off the screen.
+  const isHintHidden = useIsStackedLayout();
   return (
     <Screen key={step} title={t(`setup.title.${step}`)} isScrollable={!isCardStep}>
       <View style={[styles.summary, isCardStep && styles.gutter]}>

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -36,11 +37,18 @@ function DeleteReviewSheet({ reviewId, onClose }) {
 
 export function OwnReviewCard({ review }) {
   const { t } = useTranslation('feedback');
+  const navigation = useNavigation();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <Card>
       <PostHeader product={review.product} />
-      {review.isHidden && <Notice tone="warning" message={t('review.hidden')} />}
+      {review.isHidden && (
+        <Notice
+          tone="warning"
+          message={t('review.hidden')}
+          action={{ label: t('review.contactUs'), onPress: () => navigation.navigate('Help') }}
+        />
+      )}
       <ReviewContent review={review} />
       <Button
         variant="plain"

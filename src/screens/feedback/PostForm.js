@@ -33,7 +33,11 @@ function DraftEditor({ kind, renderSubject, ...formOptions }) {
         <AttachmentField media={media} picker={picker} disabled={posting.isPending} />
       )}
       <Row>
-        <Icon name="lock-closed-outline" size={16} color="textSecondary" />
+        <Icon
+          name={kind === 'review' ? 'eye-outline' : 'lock-closed-outline'}
+          size={16}
+          color="textSecondary"
+        />
         <AppText variant="caption" color="textSecondary" isFlexible>
           {t(`${kind}.privacy`)}
         </AppText>

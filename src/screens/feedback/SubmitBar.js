@@ -27,7 +27,11 @@ export function SubmitBar({ label, post }) {
   const submitProps = { isLoading: posting.isPending, onPress: form.submitForm };
   return (
     <>
-      <SubmitError form={form} media={media} posting={posting} />
+      {isOnline ? (
+        <SubmitError form={form} media={media} posting={posting} />
+      ) : (
+        <Notice message={t('draftKept')} />
+      )}
       {media.uploadError ? (
         <Row isWrapping>
           <Button

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText, IconButton, Row } from '@/components';
 import { useClockValue } from '@/context/ClockContext';
-import { useSession } from '@/context/SessionContext';
+import { useGreetingName } from '@/hooks/useGreetingName';
 import { InboxButton } from '@/screens/account/InboxButton';
 import { spacing } from '@/theme';
 
@@ -14,23 +14,16 @@ function getDayPeriod(now) {
   return clockTime < '12:00' ? 'morning' : 'afternoon';
 }
 
-/** A Korean name starts with the family name, so it is used whole. */
-function getGreetingName(fullName) {
-  return /[가-힣]/.test(fullName) ? fullName : fullName.split(' ')[0];
-}
-
 export function HomeHeader() {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { user } = useSession();
+  const name = useGreetingName();
   const greeting = t(`greeting.${useClockValue(getDayPeriod)}`);
   return (
     <Row style={styles.header}>
       <View style={styles.titles}>
         <AppText variant="caption" color="onGradient">
-          {user?.name
-            ? t('greeting.withName', { greeting, name: getGreetingName(user.name) })
-            : greeting}
+          {name ? t('greeting.withName', { greeting, name }) : greeting}
         </AppText>
         <AppText role="heading" variant="title" color="onGradient">
           {t('common:appName')}

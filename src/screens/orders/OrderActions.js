@@ -36,8 +36,7 @@ export function OrderActions({ order }) {
       )}
       <Button
         isFlexible
-        label={t('detail.buyAgain')}
-
+        label={t('detail.buyAgain', { context: order.status })}
         disabled={!isOnline}
         onPress={() => addLines(mergeLines(order.items))}
       />

@@ -34,10 +34,8 @@ export function OrderCard({ order }) {
         <ItemRow
           product={firstItem.product}
           option={firstItem.option}
-          details={[
-            t('quantity', { quantity: firstItem.quantity }),
-            otherItems.length > 0 && t('moreItems', { count: otherItems.length }),
-          ]}
+          nameSuffix={otherItems.length > 0 && t('moreItems', { count: otherItems.length })}
+          details={[t('quantity', { quantity: firstItem.quantity })]}
           hasChevron
         >
           <AppText variant="button">{formatWon(order.total)}</AppText>

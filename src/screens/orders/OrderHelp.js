@@ -5,6 +5,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card, GroupLabel, ListRow, ProductLink, Sheet } from '@/components';
 
+function getTopicKey({ status, items }) {
+  if (!canTransitionOrder(status, 'cancelled')) return 'help.return';
+  const isSingleUnit = items.length === 1 && items[0].quantity === 1;
+  return isSingleUnit ? 'help.ask' : 'help.partialCancel';
+}
+
 export function OrderHelp({ order }) {
   const { t } = useTranslation('orders');
   const navigation = useNavigation();
@@ -24,9 +30,7 @@ export function OrderHelp({ order }) {
       <Card isList>
         <ListRow
           icon="chatbubble-ellipses-outline"
-          title={t(
-            canTransitionOrder(order.status, 'cancelled') ? 'help.partialCancel' : 'help.return',
-          )}
+          title={t(getTopicKey(order))}
           subtitle={t('help.message')}
           onPress={() => (products.length > 1 ? setIsSheetOpen(true) : openInquiry(products[0]))}
         />

@@ -38,6 +38,11 @@ export function NotInterestedButton({ product }) {
 }
 
 const styles = StyleSheet.create({
-  target: { width: sizes.touchTarget, height: sizes.touchTarget, padding: 7 },
-  circle: { flex: 1, alignItems: 'center', justifyContent: 'center', borderRadius: radius.round },
+  target: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  circle: { padding: 7, borderRadius: radius.round },
 });

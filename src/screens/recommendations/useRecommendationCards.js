@@ -2,6 +2,7 @@
 import { useTranslation } from 'react-i18next';
 import { useCategories } from '@/hooks/useCatalogue';
 import { useFormat } from '@/hooks/useFormat';
+import { useGreetingName } from '@/hooks/useGreetingName';
 import { NotInterestedButton } from './NotInterestedButton';
 
 /** Returns the list's `title`, and `cards`: the ProductCard props of each entry. */
@@ -9,6 +10,8 @@ export function useRecommendationCards({ isPersonal, entries }) {
   const { t } = useTranslation('recommendations');
   const { localizeField } = useFormat();
   const categories = useCategories();
+  const name = useGreetingName();
+  const personalTitle = name ? t('forName', { name }) : t('forYou');
 
   function formatReason({ type, source, categoryId }) {
     const category = categories.find(({ id }) => id === categoryId);
@@ -18,7 +21,7 @@ export function useRecommendationCards({ isPersonal, entries }) {
   }
 
   return {
-    title: t(isPersonal ? 'forYou' : 'popular'),
+    title: isPersonal ? personalTitle : t('popular'),
     cards: entries.map(({ product, reason }) => ({
       product,
       caption: reason && formatReason(reason),

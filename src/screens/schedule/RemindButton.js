@@ -17,7 +17,7 @@ export function RemindButton({ slot, productId = slot.productId, hasLabel, tabIn
   const isSet = reminders.some(
     (reminder) => reminder.slotId === slot.id && findSlotOffer(slot, reminder.productId),
   );
-  const buttonProps = isSet
+  const { icon, ...buttonProps } = isSet
     ? { icon: 'notifications', label: t('remind.cancel'), onPress: () => cancelReminder(slot.id) }
     : {
         icon: 'notifications-outline',
@@ -25,8 +25,8 @@ export function RemindButton({ slot, productId = slot.productId, hasLabel, tabIn
         onPress: () => addReminder(slot, productId),
       };
   return hasLabel ? (
-    <Button variant={isSet ? 'tinted' : 'outline'} isCompact {...buttonProps} />
+    <Button variant={isSet ? 'neutral' : 'tinted'} isCompact {...buttonProps} />
   ) : (
-    <SquareButton isFilled={isSet} tabIndex={tabIndex} {...buttonProps} />
+    <SquareButton icon={icon} isFilled={isSet} tabIndex={tabIndex} {...buttonProps} />
   );
 }

@@ -61,7 +61,7 @@ export function ScheduleScreen({ navigation }) {
       />
       {selection.isLinkedSlotMissing && (
         <View style={styles.inset}>
-          <Notice tone="warning" message={t('slotMissing')} />
+          <Notice tone="warning" message={t('linkedSlotMissing')} />
         </View>
       )}
       <QueryState query={dayQuery} skeleton={<ListSkeleton rowCount={5} style={styles.inset} />}>

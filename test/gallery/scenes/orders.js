@@ -57,7 +57,7 @@ export const scenes = [
       deliveryNote: 'Please ring the bell.',
       recipient: { ...recipient, name: 'Sunhee Han', message: 'Happy birthday, Mum!' },
     }),
-    ({ page }) => getVisibleText(page, 'Cancel part of this order').scrollIntoViewIfNeeded(),
+    ({ page }) => getVisibleText(page, 'Ask about this order').scrollIntoViewIfNeeded(),
   ),
   { name: 'points', user: 'mina', path: 'points' },
 ];

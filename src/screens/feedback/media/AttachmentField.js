@@ -95,7 +95,7 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md },
   buttons: { gap: spacing.sm },
   horizontal: { flexDirection: 'row', gap: spacing.sm },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, justifyContent: 'flex-start' },
   button: {
     minHeight: sizes.touchTarget,
     alignItems: 'center',
