@@ -1,5 +1,5 @@
 // Reads a source (see services/backend.js) through react-query. A null source reads nothing.
-import { PAGE_SIZE } from '@showcart/domain';
+import { ErrorCode, PAGE_SIZE, toShopError } from '@showcart/domain';
 import { useInfiniteQuery, useQueries, useQuery } from '@tanstack/react-query';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useQueryCache } from '@/context/QueryContext';
@@ -55,4 +55,9 @@ export function usePagedQuery(source, options) {
     enabled: source !== null,
     ...options,
   });
+}
+
+/** For an order or an inquiry, the rules deny a missing document and another shopper's alike. */
+export function isOwnDocumentMissing(query) {
+  return query.data === null || toShopError(query.error).code === ErrorCode.FORBIDDEN;
 }

@@ -5,14 +5,14 @@ import { AppText } from '../text/AppText';
 import { Touchable } from './Touchable';
 
 /** One choice of several. Pass `role="checkbox"` where more than one can be selected. */
-export function Pill({ label, isSelected, role = 'radio', ...props }) {
+export function Pill({ label, isSelected, maxScale, role = 'radio', ...props }) {
   const { colors } = useTheme();
   const colorStyle = isSelected
     ? { backgroundColor: colors.primary, borderColor: colors.primary }
     : { backgroundColor: colors.card, borderColor: colors.pillBorder };
   return (
     <Touchable role={role} aria-checked={isSelected} style={[styles.pill, colorStyle]} {...props}>
-      <AppText variant="bodyStrong" color={isSelected ? 'onPrimary' : 'text'}>
+      <AppText variant="bodyStrong" maxScale={maxScale} color={isSelected ? 'onPrimary' : 'text'}>
         {label}
       </AppText>
     </Touchable>

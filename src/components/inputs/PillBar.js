@@ -2,7 +2,7 @@ import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
-import { spacing } from '@/theme';
+import { MAX_BAR_TEXT_SCALE, spacing } from '@/theme';
 import { Pill } from '../buttons/Pill';
 
 /**
@@ -42,6 +42,7 @@ export function PillBar({ label, options, value, onChange }) {
         <Pill
           key={String(option.value)}
           label={option.label}
+          maxScale={MAX_BAR_TEXT_SCALE}
           isSelected={option.value === value}
           onLayout={({ nativeEvent }) => recordCenter(option.value, nativeEvent.layout)}
           onPress={() => onChange(option.value)}

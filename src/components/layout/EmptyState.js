@@ -21,7 +21,7 @@ export function EmptyState({ icon, tone, title, message, action }) {
           {message}
         </AppText>
       )}
-      {action && <Button variant="tinted" style={styles.spaced} {...action} />}
+      {action && <Button variant="tinted" style={[styles.spaced, styles.button]} {...action} />}
     </ScrollView>
   );
 }
@@ -32,7 +32,9 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.sm,
-    padding: spacing.xl,
+    paddingVertical: spacing.xl,
+    paddingHorizontal: spacing.gutter,
   },
+  button: { minWidth: 160 },
   spaced: { marginTop: spacing.sm },
 });

@@ -9,10 +9,11 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { useTheme } from '@/context/ThemeContext';
-import { radius, spacing } from '@/theme';
+import { radius, sizes, spacing } from '@/theme';
 import { Card } from '../cards/Card';
 
 const PULSE_DURATION_MS = 800;
+const FORM_FIELD_COUNT = 4;
 
 /** Pulses its SkeletonBlocks. Reanimated skips the animation under reduced motion. */
 export function Skeleton({ style, children }) {
@@ -57,8 +58,22 @@ export function ListSkeleton({ rowCount = 4, style }) {
   );
 }
 
+export function FormSkeleton({ style }) {
+  return (
+    <Skeleton style={style}>
+      {Array.from({ length: FORM_FIELD_COUNT }, (_, index) => (
+        <View key={index} style={styles.field}>
+          <SkeletonBlock width="35%" />
+          <SkeletonBlock height={sizes.mainButton} borderRadius={radius.button} />
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
 const styles = StyleSheet.create({
   skeleton: { gap: spacing.md },
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  field: { gap: spacing.sm },
   lines: { flex: 1, gap: spacing.md },
 });

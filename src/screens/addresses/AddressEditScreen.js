@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { QueryState, Screen } from '@/components';
+import { FormSkeleton, QueryState, Screen } from '@/components';
 import { useAddresses } from '@/hooks/useAddresses';
 import { AddressForm } from './AddressForm';
 
@@ -7,15 +7,13 @@ export function AddressEditScreen({ navigation, route }) {
   const { t } = useTranslation('checkout');
   const addressesQuery = useAddresses();
   const addressId = route.params?.addressId;
+  const entry = addressesQuery.data?.find(({ id }) => id === addressId);
+  const isEditing = addressesQuery.data ? Boolean(entry) : Boolean(addressId);
   return (
-    <Screen title={t(addressId ? 'address.edit' : 'address.add')}>
-      <QueryState query={addressesQuery}>
-        {(addresses) => (
-          <AddressForm
-            entry={addresses.find((entry) => entry.id === addressId)}
-            submitLabel={t('common:save')}
-            onSaved={navigation.goBack}
-          />
+    <Screen title={t(isEditing ? 'address.edit' : 'address.add')}>
+      <QueryState query={addressesQuery} skeleton={<FormSkeleton />}>
+        {() => (
+          <AddressForm entry={entry} submitLabel={t('common:save')} onSaved={navigation.goBack} />
         )}
       </QueryState>
     </Screen>

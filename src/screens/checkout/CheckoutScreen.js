@@ -35,7 +35,7 @@ function LoadedCheckout({ onBack, ...checkoutInput }) {
   if (!checkout.quote) {
     return (
       <UnpayableOrder
-        message={t(checkout.lines.length === 0 ? 'NOT_FOUND' : 'ORDER_TOO_LARGE')}
+        message={t(checkout.lines.length === 0 ? 'checkout:itemsMissing' : 'ORDER_TOO_LARGE')}
         onBack={onBack}
       />
     );

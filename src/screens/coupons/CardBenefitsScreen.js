@@ -3,6 +3,7 @@ import { APP_DISCOUNT_PERCENT } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { Card, EmptyState, ListRow, PagedList, Screen } from '@/components';
 import { useCardBenefits } from '@/hooks/useCardBenefits';
+import { openTab } from '@/navigation/navigationRef';
 import { IssuerBenefits } from './IssuerBenefits';
 
 export function CardBenefitsScreen({ navigation }) {
@@ -30,10 +31,7 @@ export function CardBenefitsScreen({ navigation }) {
             icon="card-outline"
             title={t('cards.emptyTitle')}
             message={t('cards.emptyMessage', { percent: APP_DISCOUNT_PERCENT })}
-            action={{
-              label: t('mine.collect'),
-              onPress: () => navigation.navigate('Coupons', undefined, { pop: true }),
-            }}
+            action={{ label: t('common:seeSchedule'), onPress: () => openTab('Schedule') }}
           />
         }
       />

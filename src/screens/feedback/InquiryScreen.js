@@ -1,7 +1,8 @@
 // One inquiry, opened after sending it and from the inbox.
 import { useTranslation } from 'react-i18next';
-import { Button, Notice, QueryState, Screen } from '@/components';
+import { Button, EmptyState, Notice, QueryState, Screen } from '@/components';
 import { useInquiry } from '@/hooks/useFeedback';
+import { isOwnDocumentMissing } from '@/hooks/useSourceQuery';
 import { InquiryCard } from './InquiryCard';
 
 export function InquiryScreen({ navigation, route }) {
@@ -13,7 +14,6 @@ export function InquiryScreen({ navigation, route }) {
   }
 
   function renderInquiry(inquiry) {
-    if (!inquiry) return <Notice tone="warning" message={t('errors:NOT_FOUND')} />;
     return (
       <>
         <InquiryCard inquiry={inquiry} hasProductLink />
@@ -30,10 +30,22 @@ export function InquiryScreen({ navigation, route }) {
     );
   }
 
+  if (isOwnDocumentMissing(query)) {
+    return (
+      <Screen title={t('inquiry.ownTitle')}>
+        <EmptyState
+          icon="chatbubble-ellipses-outline"
+          title={t('inquiry.missingTitle')}
+          message={t('inquiry.missingMessage')}
+          action={{ label: t('common:back'), onPress: navigation.goBack }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen
       title={t('inquiry.ownTitle')}
-      footer={<Button label={t('done')} onPress={navigation.goBack} />}
+      footer={query.data && <Button label={t('done')} onPress={navigation.goBack} />}
     >
       <QueryState query={query}>{renderInquiry}</QueryState>
     </Screen>

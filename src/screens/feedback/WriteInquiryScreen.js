@@ -28,7 +28,7 @@ export function WriteInquiryScreen({ navigation, route }) {
           {() => (
             <EmptyState
               icon="search-outline"
-              title={t('errors:NOT_FOUND')}
+              title={t('product:notFound')}
               action={{
                 label: t('browseProducts'),
                 onPress: () => openTab('Shop'),

@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { Button, Card, Divider, EmptyState, ItemRow, QueryState, Screen } from '@/components';
 import { useFeedbackActions, useOrderReviews } from '@/hooks/useFeedback';
 import { useOrder } from '@/hooks/useOrders';
-import { combineQueries } from '@/hooks/useSourceQuery';
+import { combineQueries, isOwnDocumentMissing } from '@/hooks/useSourceQuery';
 import { showToast } from '@/services/toast';
+import { MissingOrder } from '../orders/MissingOrder';
 import { OwnReviewCard } from './OwnReviewCard';
 import { PostForm } from './PostForm';
 import { RatingField } from './RatingField';
@@ -42,12 +43,20 @@ function ReviewForm({ orderId, item: { productId, optionId, product, option } })
 export function WriteReviewScreen({ navigation, route }) {
   const { orderId, productId, optionId = null } = route.params;
   const { t } = useTranslation('feedback');
-  const query = combineQueries([useOrder(orderId), useOrderReviews(orderId)]);
+  const orderQuery = useOrder(orderId);
+  const query = combineQueries([orderQuery, useOrderReviews(orderId)]);
   const [order, reviews] = query.data ?? [null, []];
   const review = findReviewedItem(reviews, { productId, optionId });
   const deliveredItems = order?.status === 'delivered' ? order.items : [];
   const item = findReviewedItem(deliveredItems, { productId, optionId });
 
+  if (isOwnDocumentMissing(orderQuery)) {
+    return (
+      <Screen title={t('review.formTitle')}>
+        <MissingOrder />
+      </Screen>
+    );
+  }
   if (review) {
     return (
       <Screen

@@ -1,8 +1,9 @@
 // One order, live: its timeline, items, delivery, payment and what can still be done with it.
-import { ErrorCode, toShopError } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
-import { EmptyState, GroupLabel, PriceBreakdown, QueryState, Screen } from '@/components';
+import { GroupLabel, PriceBreakdown, QueryState, Screen } from '@/components';
 import { useOrder } from '@/hooks/useOrders';
+import { isOwnDocumentMissing } from '@/hooks/useSourceQuery';
+import { MissingOrder } from './MissingOrder';
 import { OrderActions } from './OrderActions';
 import { OrderHelp } from './OrderHelp';
 import { OrderItems } from './OrderItems';
@@ -33,21 +34,14 @@ function OrderSections({ order }) {
   );
 }
 
-export function OrderDetailScreen({ navigation, route }) {
+export function OrderDetailScreen({ route }) {
   const { t } = useTranslation('orders');
   const query = useOrder(route.params.orderId);
-  // The rules deny a missing order and another shopper's alike.
-  const isMissing = query.data === null || toShopError(query.error).code === ErrorCode.FORBIDDEN;
 
-  if (isMissing) {
+  if (isOwnDocumentMissing(query)) {
     return (
       <Screen title={t('detail.title')}>
-        <EmptyState
-          icon="cube-outline"
-          title={t('detail.missingTitle')}
-          message={t('detail.missingMessage')}
-          action={{ label: t('showAll'), onPress: () => navigation.popTo('Orders') }}
-        />
+        <MissingOrder />
       </Screen>
     );
   }

@@ -3,7 +3,16 @@ import { useNavigation } from '@react-navigation/native';
 import { formatNumber, POINTS_ACCRUAL_PERCENT } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText, Card, EmptyState, GroupLabel, ListRow, PagedList, Screen } from '@/components';
+import {
+  AppText,
+  Card,
+  EmptyState,
+  GroupLabel,
+  ListRow,
+  PagedList,
+  QueryState,
+  Screen,
+} from '@/components';
 import { useFormat } from '@/hooks/useFormat';
 import { usePointsHistory } from '@/hooks/useOrders';
 import { openTab } from '@/navigation/navigationRef';
@@ -48,6 +57,14 @@ export function PointsScreen() {
       {query.data?.length > 0 && <GroupLabel title={t('points.history')} />}
     </View>
   );
+  if (!query.data) {
+    return (
+      <Screen title={t('points.title')}>
+        {listHeader}
+        <QueryState query={query} />
+      </Screen>
+    );
+  }
   return (
     <Screen title={t('points.title')} isScrollable={false}>
       <PagedList

@@ -4,7 +4,7 @@ import { ErrorCode, MAX_PAYMENT_METHODS } from '@showcart/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EmptyState, ListSkeleton, QueryState } from '@/components';
+import { EmptyState, FormSkeleton, QueryState } from '@/components';
 import { useAdapters } from '@/context/AdaptersContext';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { useFormat } from '@/hooks/useFormat';
@@ -52,7 +52,7 @@ export function CardRegistration({ onRegistered }) {
     );
   }
 
-  const skeleton = <ListSkeleton rowCount={2} style={styles.skeleton} />;
+  const skeleton = <FormSkeleton style={styles.skeleton} />;
   if (isPending) return skeleton;
   return (
     <QueryState query={formQuery} skeleton={skeleton}>

@@ -2,7 +2,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryState } from '@/components';
+import { Notice, QueryState } from '@/components';
 import { useIsOnline } from '@/hooks/useIsOnline';
 import { useRecentlyViewed } from '@/hooks/useRecentlyViewed';
 import { useRecommendations } from '@/hooks/useRecommendations';
@@ -60,10 +60,15 @@ function RecentlyViewedRail({ listedProducts }) {
 }
 
 export function HomeRails() {
+  const { t } = useTranslation('recommendations');
   const query = useRecommendations();
   const isOnline = useIsOnline();
   // The banner and the Offline bar already say that there is no connection.
   if (!isOnline && !query.data) return null;
+  if (query.error && !query.data) {
+    const action = { label: t('common:retry'), onPress: query.refetch };
+    return <Notice tone="warning" message={t('loadFailed')} action={action} />;
+  }
   return (
     <>
       <SurveyOfferCard />

@@ -63,7 +63,7 @@ export function PreferencesScreen({ navigation }) {
     </>
   );
   return (
-    <Screen title={t('survey.title')} footer={footer}>
+    <Screen title={t('survey.title')} footer={categoriesQuery.data?.length > 0 && footer}>
       <View style={styles.introduction}>
         <AppText role="heading" aria-level={2} variant="title">
           {t('survey.question')}
