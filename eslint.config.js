@@ -42,7 +42,12 @@ module.exports = defineConfig([
   {
     languageOptions: { ecmaVersion: 'latest', globals: globals.node },
     settings: { 'import/resolver': { typescript: { project: 'jsconfig.json' } } },
-    rules: { 'no-shadow': 'error', 'no-nested-ternary': 'error', 'prefer-const': 'error' },
+    rules: {
+      'import/named': 'error',
+      'no-shadow': 'error',
+      'no-nested-ternary': 'error',
+      'prefer-const': 'error',
+    },
   },
   // These two rules concern bundled code only.
   {

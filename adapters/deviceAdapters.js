@@ -1,4 +1,5 @@
 // The adapters that need a phone's native modules.
+// eslint-disable-next-line import/named -- Only the package's React Native entry exports it.
 import { getReactNativePersistence } from 'firebase/auth';
 import { biometricStore } from './biometricStore';
 import { CardForm } from './CardForm';

@@ -1,7 +1,7 @@
 // Adds, changes or removes one slot.
 import { Button, Divider, Group } from '@mantine/core';
 import { useDebouncedValue, useDisclosure } from '@mantine/hooks';
-import { MAX_SLOT_COMPANIONS, slotEditSchema } from '@showcart/domain';
+import { getSlotState, MAX_SLOT_COMPANIONS, slotEditSchema } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { v4 as createId } from 'uuid';
 import { getProductSource, useFormat } from '../../appModules.js';
@@ -20,7 +20,7 @@ import {
 import { useOperatorAction } from '../../hooks/useAction.js';
 import { useActionForm } from '../../hooks/useActionForm.js';
 import { useLiveQuery } from '../../hooks/useSourceQuery.js';
-import { getSlotState, listOfferWarnings, listPeriodWarnings } from './slotWarnings.js';
+import { listOfferWarnings, listPeriodWarnings } from './slotWarnings.js';
 
 const PRICE_WARNING_DELAY_MS = 800;
 
