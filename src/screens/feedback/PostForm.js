@@ -1,7 +1,8 @@
 // The screen on which a review or an inquiry is written.
 import { countCharacters, MAX_POST_LENGTH, MIN_POST_LENGTH } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
-import { AppText, FormField, Icon, ListSkeleton, Row, Screen } from '@/components';
+import { AppText, FormField, Icon, Notice, ListSkeleton, Row, Screen } from '@/components';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { usePostForm } from '@/hooks/usePostForm';
 import { useServerStatus } from '@/hooks/useServerStatus';
 import { useStoredValue } from '@/hooks/useStoredValue';
@@ -10,6 +11,7 @@ import { SubmitBar } from './SubmitBar';
 
 function DraftEditor({ kind, renderSubject, ...formOptions }) {
   const { t } = useTranslation('feedback');
+  const isOnline = useIsOnline();
   const post = usePostForm(formOptions);
   const { form, media, picker, posting } = post;
   const isMediaEnabled = useServerStatus().data?.isMediaEnabled;
@@ -42,6 +44,7 @@ function DraftEditor({ kind, renderSubject, ...formOptions }) {
           {t(`${kind}.privacy`)}
         </AppText>
       </Row>
+      {!isOnline && <Notice message={t('draftKept')} />}
     </Screen>
   );
 }

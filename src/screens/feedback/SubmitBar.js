@@ -27,11 +27,7 @@ export function SubmitBar({ label, post }) {
   const submitProps = { isLoading: posting.isPending, onPress: form.submitForm };
   return (
     <>
-      {isOnline ? (
-        <SubmitError form={form} media={media} posting={posting} />
-      ) : (
-        <Notice message={t('draftKept')} />
-      )}
+      <SubmitError form={form} media={media} posting={posting} />
       {media.uploadError ? (
         <Row isWrapping>
           <Button

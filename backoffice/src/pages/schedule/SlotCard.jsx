@@ -1,4 +1,4 @@
-import { getSlotState } from '@showcart/domain';
+import { formatClockTime, getSlotState } from '@showcart/domain';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../appModules.js';
 import { useSlotDrag } from './useSlotDrag.js';
@@ -16,7 +16,7 @@ export function SlotCard({ slot, product, sales, day, now, onEdit }) {
     if (drag.isDragging) return formatClockPeriod(drag.period);
     if (state === 'live') return t('common:onAir');
     if (state === 'upcoming') return formatWon(slot.livePrice ?? product.basePrice);
-    return sales ? t('sold', { quantity: sales.quantity }) : formatClockPeriod(slot);
+    return sales ? t('sold', { quantity: sales.quantity }) : formatClockTime(slot.startAt);
   }
 
   const name = localizeField(product, 'name');

@@ -122,7 +122,7 @@
   left: 0;
   padding: 0 5px;
   border-radius: 8px;
-  background: var(--sc-text);
+  background: var(--sc-text-secondary);
   color: var(--sc-card);
   font-size: 11px;
   font-weight: 700;
