@@ -1,5 +1,7 @@
 // Opens and drives the back office in a browser page.
+import { createOperator } from '../../../dev/fixtures/accounts.js';
 import { getAddresses } from '../../../dev/stack/environment.js';
+import { readQuery } from '../../../functions/core/documents.js';
 import { getButton, signInAs } from './app.js';
 
 const DESKTOP_VIEWPORT = { width: 1400, height: 860 };
@@ -12,6 +14,14 @@ export async function openBackOffice(
   await page.setViewportSize(viewport);
   await page.goto(new URL(path, getAddresses().urls.backoffice).href);
   if (user) await signInAs(page, server, user);
+}
+
+export async function openAsOperator(page, server, path) {
+  await openBackOffice(page, { server, user: await createOperator(server), path });
+}
+
+export function readCollection(server, name) {
+  return readQuery(server.db.collection(name));
 }
 
 export function openOfficePage(page, name) {
